@@ -3,21 +3,21 @@ const path = require('node:path');
 
 const CAPTURE_PATH = '/capture.json';
 
-function readBase64(captureDirectory, fileName) {
-  return fs.readFileSync(path.resolve(captureDirectory, fileName), 'base64');
+function readBase64(directory, fileName) {
+  return fs.readFileSync(path.resolve(directory, fileName), 'base64');
 }
 
-function readCapture(captureDirectory) {
+function readCapture(directory) {
   return {
-    name: path.basename(captureDirectory),
-    tripsBase64: readBase64(captureDirectory, 'rail-gtfsrt-tripupdates.pb'),
-    alertsBase64: readBase64(captureDirectory, 'rail-gtfsrt-alerts.pb'),
+    name: path.basename(directory),
+    tripsBase64: readBase64(directory, 'rail-gtfsrt-tripupdates.pb'),
+    alertsBase64: readBase64(directory, 'rail-gtfsrt-alerts.pb'),
   };
 }
 
 // Read at startup, so that a wrong FEED_CAPTURE_DIRECTORY stops the dev server with the path.
-const { FEED_CAPTURE_DIRECTORY } = process.env;
-const capture = FEED_CAPTURE_DIRECTORY ? readCapture(FEED_CAPTURE_DIRECTORY) : null;
+const captureDirectory = process.env.FEED_CAPTURE_DIRECTORY;
+const capture = captureDirectory ? readCapture(captureDirectory) : null;
 
 /** Dev server middleware that responds with the configured capture, or with `null`. */
 function serveCapture(request, response, next) {

@@ -1,6 +1,7 @@
 const LIGHT_PALETTE = {
   background: '#F4F5F7',
   surface: '#FFFFFF',
+  raised: '#FFFFFF',
   fill: '#E3E7EE',
   text: '#172B4D',
   secondaryText: '#505F79',
@@ -9,6 +10,7 @@ const LIGHT_PALETTE = {
   accent: '#005EA8',
   accentTint: '#E6F4FF',
   onAccent: '#FFFFFF',
+  inverseAccent: '#8FD2FF',
   warning: '#8A4B00',
   warningTint: '#FFF1DB',
   danger: '#B42A08',
@@ -16,18 +18,20 @@ const LIGHT_PALETTE = {
   live: '#1E9E52',
   favorite: '#C77700',
   switchTrack: '#8590A2',
+  switchActiveTrack: '#005EA8',
+  switchThumb: '#FFFFFF',
   header: '#062B4F',
   onHeader: '#FFFFFF',
   headerControl: '#24445F',
   headerFavorite: '#FFC53D',
   cardShadow: '0 1px 3px rgba(23, 43, 77, 0.09)',
   floatingShadow: '0 4px 16px rgba(23, 43, 77, 0.18)',
-  scrim: 'rgba(9, 20, 38, 0.5)',
 };
 
 const DARK_PALETTE = {
   background: '#0C121C',
   surface: '#18212F',
+  raised: '#2E3C52',
   fill: '#273345',
   text: '#EEF2F8',
   secondaryText: '#A3AFC2',
@@ -36,6 +40,7 @@ const DARK_PALETTE = {
   accent: '#6CC4FF',
   accentTint: '#102C47',
   onAccent: '#0C121C',
+  inverseAccent: '#005EA8',
   warning: '#FFC266',
   warningTint: '#38290B',
   danger: '#FF8A80',
@@ -43,13 +48,14 @@ const DARK_PALETTE = {
   live: '#3DC774',
   favorite: '#FFC53D',
   switchTrack: '#5B6B84',
+  switchActiveTrack: '#2F95E0',
+  switchThumb: '#FFFFFF',
   header: '#0A2440',
   onHeader: '#FFFFFF',
   headerControl: '#263E58',
   headerFavorite: '#FFC53D',
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.3)',
   floatingShadow: '0 4px 16px rgba(0, 0, 0, 0.5)',
-  scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
 export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
@@ -88,5 +94,7 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { small: 8, medium: 14, card: 18, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
+
+export const TAB_BAR_HEIGHT = 62;
 
 export const MOTION_MS = { press: 90, transition: 220 };
