@@ -1,0 +1,131 @@
+import { HOUR_MS } from '../config/limits';
+import { getFeedStatus, isWithinAge } from './freshness';
+import { getLines } from './networkIndex';
+
+// Long enough for a ride without signal. Most alerts have no end, so an older copy could show a
+// disruption that is long over.
+const MAX_CACHED_ALERT_AGE_MS = HOUR_MS;
+
+const OPEN_PERIOD = { startMs: null, endMs: null };
+const DEFAULT_HEADERS = {
+  DELAY: 'Delays',
+  NO_SERVICE: 'No service',
+  DETOUR: 'Detour',
+  OTHER: 'Service change',
+};
+const LIST_STATUSES = {
+  loading: 'loading',
+  live: 'ready',
+  offline: 'unchecked',
+  unavailable: 'unchecked',
+};
+const MAX_GENERIC_HEADER_LENGTH = 30;
+
+function removeDuplicates(values) {
+  return [...new Set(values)];
+}
+
+function resolveAlert(alert, networkIndex) {
+  const lines = alert.isSystemWide ? networkIndex.lines : getLines(networkIndex, alert.routeIds);
+  const stations = alert.stopIds.map((stopId) => networkIndex.stationsByStopId.get(stopId));
+  const header = alert.header || DEFAULT_HEADERS[alert.effect];
+  return {
+    id: alert.id,
+    ids: [alert.id],
+    header,
+    description: alert.description,
+    url: alert.url,
+    lineIds: lines.map((line) => line.id),
+    stationIds: removeDuplicates(stations.filter(Boolean).map((station) => station.id)),
+    effect: alert.effect,
+    periods: alert.periods.length > 0 ? alert.periods : [OPEN_PERIOD],
+  };
+}
+
+function mergeAlerts(alerts) {
+  return {
+    ...alerts[0],
+    ids: alerts.map((alert) => alert.id),
+    url: alerts.find((alert) => alert.url)?.url ?? null,
+    stationIds: removeDuplicates(alerts.flatMap((alert) => alert.stationIds)),
+    periods: alerts.flatMap((alert) => alert.periods),
+  };
+}
+
+/** Resolves the result of `decodeAlerts`, and merges alerts with the same text and lines. */
+export function resolveAlerts({ alerts }, networkIndex) {
+  const alertsById = new Map(alerts.map((alert) => [alert.id, alert]));
+  const alertsByContent = new Map();
+  for (const decodedAlert of alertsById.values()) {
+    const alert = resolveAlert(decodedAlert, networkIndex);
+    const contentKey = JSON.stringify([alert.header, alert.description, alert.lineIds]);
+    if (!alertsByContent.has(contentKey)) alertsByContent.set(contentKey, []);
+    alertsByContent.get(contentKey).push(alert);
+  }
+  return [...alertsByContent.values()].map(mergeAlerts);
+}
+
+function compareByStart(left, right) {
+  return (left.startMs ?? 0) - (right.startMs ?? 0);
+}
+
+/**
+ * Returns `{ active, upcoming }`, each alert with the `startMs` and `endMs` of its current or next
+ * period. Active alerts are newest first, upcoming ones soonest first, and ended ones are omitted.
+ */
+export function partitionAlerts(alerts, nowMs) {
+  const active = [];
+  const upcoming = [];
+  for (const alert of alerts) {
+    const [period] = alert.periods
+      .filter(({ endMs }) => endMs === null || endMs > nowMs)
+      .sort(compareByStart);
+    if (!period) continue;
+    const hasStarted = period.startMs === null || period.startMs <= nowMs;
+    (hasStarted ? active : upcoming).push({ ...alert, ...period });
+  }
+  active.sort((left, right) => compareByStart(right, left));
+  upcoming.sort(compareByStart);
+  return { active, upcoming };
+}
+
+/**
+ * Returns `{ status: 'loading' | 'ready' | 'unchecked', active, upcoming }`. Empty lists mean that
+ * there are no disruptions only when the status is 'ready'.
+ */
+export function getAlertList({ alertFeed, nowMs }) {
+  const isListed =
+    alertFeed.connection === 'online' ||
+    isWithinAge(alertFeed.dataTimeMs, MAX_CACHED_ALERT_AGE_MS, nowMs);
+  const alerts = isListed && alertFeed.alerts ? alertFeed.alerts : [];
+  const status = LIST_STATUSES[getFeedStatus(alertFeed, nowMs)];
+  return { status, ...partitionAlerts(alerts, nowMs) };
+}
+
+export function getStationAlerts(activeAlerts, station) {
+  return activeAlerts.filter(
+    ({ stationIds, lineIds }) =>
+      stationIds.includes(station.id) || lineIds.some((lineId) => station.lineIds.includes(lineId)),
+  );
+}
+
+function formatList(names) {
+  if (names.length === 1) return names[0];
+  return `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}`;
+}
+
+/** Adds the lines or stations to a generic header: "Delays" becomes "Delays on Red". */
+export function getAlertTitle({ header, lineIds, stationIds }, networkIndex) {
+  const lineNames = getLines(networkIndex, lineIds).map((line) => line.name);
+  const stationNames = stationIds.flatMap((id) => networkIndex.stationsById.get(id)?.name ?? []);
+  const isSpecific =
+    header.length > MAX_GENERIC_HEADER_LENGTH ||
+    header.endsWith('.') ||
+    [...lineNames, ...stationNames].some((name) => ` ${header} `.includes(` ${name} `));
+
+  if (isSpecific) return header;
+  if (lineNames.length === networkIndex.lines.length) return `${header} on all lines`;
+  if (lineNames.length > 0) return `${header} on ${formatList(lineNames)}`;
+  if (stationNames.length > 0) return `${header} at ${formatList(stationNames)}`;
+  return header;
+}

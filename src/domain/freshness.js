@@ -1,0 +1,23 @@
+import { MAX_FEED_AGE_MS } from '../config/limits';
+
+/** Age also counts from the feed's own timestamp, so that a frozen feed does not look live. */
+export function getDataTimeMs({ fetchedAtMs, timestampMs }) {
+  return Math.min(fetchedAtMs, timestampMs ?? Infinity);
+}
+
+/** Data from far in the future means that the clock was set back, so its age is unknown. */
+export function isWithinAge(timeMs, maxAgeMs, nowMs) {
+  return timeMs !== null && Math.abs(nowMs - timeMs) <= maxAgeMs;
+}
+
+/** Returns 'live' or 'offline' while the data may be shown, else 'loading' or 'unavailable'. */
+export function getFeedStatus({ dataTimeMs, connection }, nowMs) {
+  if (isWithinAge(dataTimeMs, MAX_FEED_AGE_MS, nowMs)) {
+    return connection === 'offline' ? 'offline' : 'live';
+  }
+  return connection === 'pending' ? 'loading' : 'unavailable';
+}
+
+export function hasUsableData(feedStatus) {
+  return feedStatus === 'live' || feedStatus === 'offline';
+}

@@ -1,0 +1,41 @@
+import { isUpcomingStop } from './boardings';
+import { getFeedStatus, hasUsableData } from './freshness';
+
+// Skipped stops between the last stop and the next one are still ahead of the rider.
+function getRemainingStops(stops, nextIndex, nowMs) {
+  let startIndex = nextIndex;
+  while (startIndex > 0 && stops[startIndex - 1].isSkipped) startIndex -= 1;
+  const isFirstServedStop = startIndex === 0;
+  return stops
+    .slice(isFirstServedStop ? nextIndex : startIndex)
+    .filter((stop) => stop.arrivalMs === null || isUpcomingStop(stop, nowMs));
+}
+
+/**
+ * Returns `{ status: 'running' | 'notStarted', ... }` with the train's remaining stops, or
+ * `{ status: 'loading' | 'unavailable' | 'untracked' }`.
+ */
+export function getTrain({ tripKey, tripFeed, nowMs }) {
+  const feedStatus = getFeedStatus(tripFeed, nowMs);
+  if (!hasUsableData(feedStatus)) return { status: feedStatus };
+
+  const trip = tripFeed.tripIndex.tripsByKey.get(tripKey);
+  const nextIndex = trip ? trip.stops.findIndex((stop) => isUpcomingStop(stop, nowMs)) : -1;
+  if (nextIndex === -1) return { status: 'untracked' };
+
+  const hasPassedStop = trip.stops.slice(0, nextIndex).some((stop) => !stop.isSkipped);
+  return {
+    status: hasPassedStop ? 'running' : 'notStarted',
+    isOffline: feedStatus === 'offline',
+    lineId: trip.lineId,
+    destination: trip.terminal.name,
+    cars: trip.cars,
+    isTurnedShort: trip.stops[trip.stops.length - 1].isSkipped,
+    stops: getRemainingStops(trip.stops, nextIndex, nowMs).map((stop) => ({
+      key: stop.stopId,
+      stationId: stop.station.id,
+      timeMs: stop.arrivalMs,
+      isSkipped: stop.isSkipped,
+    })),
+  };
+}
