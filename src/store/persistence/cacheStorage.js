@@ -1,0 +1,30 @@
+/**
+ * A redux-persist storage engine for one value that the next response can replace, kept in the
+ * state's `cache` field. Failures are logged and otherwise harmless.
+ */
+export function createCacheStorage({ storage, logger, parse, serialize }) {
+  // redux-persist writes back what it has just read, which would encode each payload at launch.
+  let storedCache = null;
+
+  return {
+    async getItem(key) {
+      try {
+        const text = await storage.getItem(key);
+        storedCache = text === null ? null : parse(text);
+      } catch (error) {
+        logger.warn(`Ignored ${key}: ${error.message}`);
+      }
+      return { cache: storedCache };
+    },
+
+    async setItem(key, { cache }) {
+      if (cache === storedCache) return;
+      storedCache = cache;
+      try {
+        await (cache ? storage.setItem(key, serialize(cache)) : storage.removeItem(key));
+      } catch (error) {
+        logger.warn(`Could not save ${key}: ${error.message}`);
+      }
+    },
+  };
+}

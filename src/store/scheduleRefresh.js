@@ -1,0 +1,76 @@
+import { getApplicableCheck, isScheduleRefreshDue } from '../domain/scheduleAge';
+import { isWithinWindow } from '../domain/timeWindow';
+import { assertScheduleCoversNetwork, importSchedule } from '../gtfs/importSchedule';
+import { relinkFavorites } from './favorites';
+import { selectClockOffsetMs, selectIsConnected } from './feeds';
+import { selectIsForeground } from './lifecycle';
+import { readRefreshRecord, writeRefreshRecord } from './persistence/refreshRecord';
+import {
+  selectIsScheduleRefreshing,
+  selectNetworkIndex,
+  setNetworkIndex,
+  setScheduleRefreshing,
+} from './schedule';
+
+// A timer costs up to a frame, so yielding after every step would multiply the import's duration.
+const IMPORT_SLICE_MS = 16;
+
+function createYieldControl(clock) {
+  let startMs = clock.getTimeMs();
+  return async () => {
+    if (isWithinWindow({ startMs, durationMs: IMPORT_SLICE_MS }, clock.getTimeMs())) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    startMs = clock.getTimeMs();
+  };
+}
+
+function installSchedule(zipBytes) {
+  return async (dispatch, getState, { scheduleRepository, clock }) => {
+    const yieldControl = createYieldControl(clock);
+    const schedule = await importSchedule(zipBytes, { yieldControl });
+    assertScheduleCoversNetwork(schedule, selectNetworkIndex(getState()));
+    await yieldControl();
+    scheduleRepository.replaceSchedule(schedule);
+    dispatch(setNetworkIndex(scheduleRepository.getNetworkIndex()));
+    dispatch(relinkFavorites());
+  };
+}
+
+function runRefreshIfDue() {
+  return async (dispatch, getState, { feedClient, storage, clock }) => {
+    const getFeedDate = () => selectNetworkIndex(getState()).feedDate;
+    const record = await readRefreshRecord(storage);
+    const nowMs = clock.getTimeMs() + selectClockOffsetMs(getState());
+    if (!isScheduleRefreshDue({ record, feedDate: getFeedDate(), nowMs })) return;
+
+    // Counted as a failure in advance, so that a kill halfway also backs off.
+    const attemptCount = record.attemptCount + 1;
+    await writeRefreshRecord(storage, { ...record, attemptCount, attemptedAtMs: nowMs });
+
+    const knownValidators = getApplicableCheck(record, getFeedDate())?.validators ?? null;
+    const download = await feedClient.requestSchedule(knownValidators);
+    if (download) await dispatch(installSchedule(download.bytes));
+
+    const validators = download?.validators ?? knownValidators;
+    const lastCheck = { checkedAtMs: nowMs, feedDate: getFeedDate(), validators };
+    await writeRefreshRecord(storage, { lastCheck });
+  };
+}
+
+/** Runs the weekly refresh when it is due. Any failure keeps the current schedule. Never rejects. */
+export function refreshScheduleIfDue() {
+  return async (dispatch, getState, { logger }) => {
+    const state = getState();
+    if (selectIsScheduleRefreshing(state)) return;
+    if (!selectIsForeground(state) || !selectIsConnected(state)) return;
+
+    dispatch(setScheduleRefreshing(true));
+    try {
+      await dispatch(runRefreshIfDue());
+    } catch (error) {
+      logger.warn(`The schedule refresh failed: ${error.message}`);
+    } finally {
+      dispatch(setScheduleRefreshing(false));
+    }
+  };
+}
