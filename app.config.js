@@ -1,4 +1,35 @@
+const { withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
+
 const { version } = require('./package.json');
+
+const APPLICATION_ID = 'app.railcue';
+
+// The header and accent tokens of src/config/theme.js, which a CommonJS file cannot import.
+const HEADER_COLORS = { light: '#062B4F', dark: '#0A2440' };
+const ACCENT_COLOR = '#005EA8';
+
+// Added by Expo's template or by a library's manifest, and never used by the app.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+// expo-notifications adds the remote push entitlement, and expo-task-manager the 'fetch' background
+// mode. The app posts only local notifications, from a 'processing' task.
+function withoutUnusedIosCapabilities(config) {
+  const withoutRemotePush = withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+  return withInfoPlist(withoutRemotePush, (infoConfig) => {
+    const { modResults } = infoConfig;
+    modResults.UIBackgroundModes = modResults.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+    return infoConfig;
+  });
+}
 
 module.exports = {
   name: 'Railcue',
@@ -8,4 +39,44 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      backgroundImage: './assets/adaptive-icon-background.png',
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      monochromeImage: './assets/monochrome-icon.png',
+    },
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+  },
+  plugins: [
+    // The first plugin's changes are applied last, after those that it undoes.
+    withoutUnusedIosCapabilities,
+    '@maplibre/maplibre-react-native',
+    'expo-background-task',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Railcue uses your location to show the nearest stations and when to leave for your train. It never leaves your phone.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 192,
+        backgroundColor: HEADER_COLORS.light,
+        dark: { image: './assets/splash-icon.png', backgroundColor: HEADER_COLORS.dark },
+      },
+    ],
+  ],
 };

@@ -15,7 +15,7 @@ const ALERT_DEFAULTS = {
   url: null,
   stationIds: [],
   effect: 'DELAY',
-  periods: [],
+  periods: [{ startMs: null, endMs: null }],
 };
 
 /**

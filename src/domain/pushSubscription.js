@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../config/limits';
-import { getAlertList } from './alerts';
+import { partitionAlerts } from './alerts';
 
 // Longer than the longest polling interval, so an open app that is online always has a baseline.
 const MAX_BASELINE_AGE_MS = 2 * MINUTE_MS;
@@ -44,8 +44,7 @@ function isNewOnLine(alert, baselineTimeMs) {
 export function selectAlertsToSend({ subscription, alerts, nowMs }) {
   const { lineIds, baselineTimesMs } = subscription;
   const expiryTimesMs = pruneKeys(subscription.expiryTimesMs, nowMs);
-  const alertFeed = { alerts, dataTimeMs: nowMs, connection: 'online' };
-  const { active, upcoming } = getAlertList({ alertFeed, nowMs });
+  const { active, upcoming } = partitionAlerts(alerts, nowMs);
   const alertsToSend = [];
 
   function isHandled(alert) {
