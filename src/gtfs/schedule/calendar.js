@@ -1,0 +1,58 @@
+import { getOrCreate } from './collections';
+import { parseChoice, parseDate } from './fields';
+import { streamRecords } from './table';
+
+const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+const CALENDAR_TABLE = {
+  fileName: 'calendar.txt',
+  requiredColumns: ['service_id', 'start_date', 'end_date', ...WEEKDAYS],
+};
+const CALENDAR_DATES_TABLE = {
+  fileName: 'calendar_dates.txt',
+  requiredColumns: ['service_id', 'date', 'exception_type'],
+};
+const FEED_INFO_TABLE = {
+  fileName: 'feed_info.txt',
+  requiredColumns: [],
+  optionalColumns: ['feed_start_date'],
+};
+const FLAGS = { 0: false, 1: true };
+const EXCEPTION_LISTS = { 1: 'addedDates', 2: 'removedDates' };
+
+/** Returns each service's `{ weekly, addedDates, removedDates }` by id. */
+export async function readCalendars(archive) {
+  const calendarsById = new Map();
+  const getCalendar = (id) =>
+    getOrCreate(calendarsById, id, () => ({ weekly: null, addedDates: [], removedDates: [] }));
+
+  if (archive.hasFile(CALENDAR_TABLE.fileName)) {
+    await streamRecords(archive, CALENDAR_TABLE, (record) => {
+      getCalendar(record.service_id).weekly = {
+        startDate: parseDate(record.start_date),
+        endDate: parseDate(record.end_date),
+        runsByWeekday: WEEKDAYS.map((weekday) => parseChoice(weekday, record[weekday], FLAGS)),
+      };
+    });
+  }
+  if (archive.hasFile(CALENDAR_DATES_TABLE.fileName)) {
+    await streamRecords(archive, CALENDAR_DATES_TABLE, (record) => {
+      const listName = parseChoice('exception_type', record.exception_type, EXCEPTION_LISTS);
+      getCalendar(record.service_id)[listName].push(parseDate(record.date));
+    });
+  }
+  if (calendarsById.size === 0) {
+    throw new Error('Schedule has no service in calendar.txt or calendar_dates.txt');
+  }
+  return calendarsById;
+}
+
+/** Returns `feed_start_date` as an ISO date, or null. */
+export async function readFeedStartDate(archive) {
+  let startDate = null;
+  if (archive.hasFile(FEED_INFO_TABLE.fileName)) {
+    await streamRecords(archive, FEED_INFO_TABLE, (record) => {
+      if (record.feed_start_date !== '') startDate = parseDate(record.feed_start_date);
+    });
+  }
+  return startDate;
+}

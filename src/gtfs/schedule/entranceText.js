@@ -1,0 +1,78 @@
+import { STREET_WORD_SPELLINGS } from '../../config/names';
+import { capitalize, collapseSpaces, normalizeWords } from './names';
+
+const SIGN_LETTER_PATTERN = /\bEntrance ([A-Z])\b(?: Elevator)? - /i;
+const SIDE_PATTERN = /^(\w+ (?:corner|side))(?: of)? /i;
+const PLATFORM_PATTERN = / for \w+ Line (to .+)$/i;
+const PARENTHESES_PATTERN = / ?\(([^()]*)\)/g;
+const RELATION_PATTERN = / (?:&|at|near|opposite|(?:north|south|east|west) of) /;
+const STREET_SUFFIX_PATTERN = /( (St|Ave|Rd|Dr|Blvd|Ln|Pkwy|Hwy|Pl|Ter))?( [NS][EW])?$/;
+
+/**
+ * Splits the feed's name or description of an entrance into its parts. For example,
+ * "Farragut West - NW Corner 18Th & I Sts., NW (Elevator)" has the `location` "18th & I St NW" and
+ * the `notes` ["NW corner"].
+ */
+export function parseEntranceName(feedText, stationName) {
+  const text = collapseSpaces(feedText);
+  const notes = [];
+  const takeNote = (_, note) => {
+    const cleanNote = note.replace(/ ?\b(elevator|entrance)\b/gi, '');
+    if (cleanNote !== '') notes.push(cleanNote);
+    return '';
+  };
+  const location = cleanStreetWords(removeStationName(text, stationName))
+    .replace(SIDE_PATTERN, takeNote)
+    .replace(PARENTHESES_PATTERN, takeNote)
+    .replace(PLATFORM_PATTERN, takeNote)
+    .replace(/^(station )?(entrance )?(from|to) (the )?/i, '')
+    .replace(/( ?\b(station|elevator|entrance))+$/i, '');
+  return {
+    location: capitalize(location),
+    notes,
+    signLetter: SIGN_LETTER_PATTERN.exec(text)?.[1].toUpperCase() ?? null,
+    isElevator: /\belevator\b/i.test(text),
+  };
+}
+
+/** Shortens a location for a map label: "12th & G St NW" becomes "12th & G". */
+export function shortenLocation(location) {
+  const streets = location.split(/,| between /)[0].split(RELATION_PATTERN);
+  if (streets.length === 1) return streets[0].replace(/ [NS][EW]$/, '');
+  return streets
+    .slice(0, 2)
+    .map((street) => street.replace(STREET_SUFFIX_PATTERN, '').replace(/^[NSEW] (?=\w{3})/, ''))
+    .join(' & ');
+}
+
+// The text before " - " is a sign letter or the station's name, in any of several spellings.
+function removeStationName(text, stationName) {
+  const separatorIndex = text.indexOf(' - ');
+  const rest = (separatorIndex === -1 ? text : text.slice(separatorIndex + ' - '.length))
+    .replace(/, [^,]* metrorail station$/i, '')
+    .replace(/^.* metrorail station ?/i, '');
+  const lowerCaseRest = rest.toLowerCase();
+  const lowerCaseName = stationName.toLowerCase();
+  if (lowerCaseRest.endsWith(`, ${lowerCaseName}`)) return rest.slice(0, -stationName.length - 2);
+  const hasNamePrefix =
+    separatorIndex === -1 && `${lowerCaseRest} `.startsWith(`${lowerCaseName} `);
+  return hasNamePrefix ? rest.slice(stationName.length) : rest;
+}
+
+function cleanStreetWords(text) {
+  return normalizeWords(text.replaceAll('.', ''))
+    .replace(/[A-Za-z]+/g, (word) => STREET_WORD_SPELLINGS.get(word.toLowerCase()) ?? word)
+    .replace(/\b(\w+) \1\b/g, '$1')
+    .replace(/,(?= ([NS][EW]|between|(north|south|east|west) of)\b)/gi, '')
+    .replace(/\b(north|south|east|west)(?= (of|side|entrance|elevator)\b|\))/gi, toLowerCase)
+    .replace(/\b(\d{1,2}) ?(?=St\b|& )/g, (_, number) => `${formatOrdinal(Number(number))} `);
+}
+
+function toLowerCase(text) {
+  return text.toLowerCase();
+}
+
+function formatOrdinal(number) {
+  const isTeen = number >= 11 && number <= 13;
+  return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
+}

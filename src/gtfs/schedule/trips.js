@@ -1,0 +1,110 @@
+import { parseChoice, parseNumber, parseTime } from './fields';
+import { isBlankRow, streamRecords, streamRows } from './table';
+
+const TRIPS_TABLE = {
+  fileName: 'trips.txt',
+  requiredColumns: ['route_id', 'service_id', 'trip_id', 'direction_id'],
+  optionalColumns: ['shape_id'],
+};
+const STOP_TIMES_TABLE = {
+  fileName: 'stop_times.txt',
+  requiredColumns: ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'],
+};
+const FREQUENCIES_TABLE = {
+  fileName: 'frequencies.txt',
+  requiredColumns: ['trip_id', 'start_time', 'end_time', 'headway_secs'],
+};
+const DIRECTION_IDS = { 0: 0, 1: 1 };
+const NO_PICKUP = '1';
+const MIN_HEADWAY_SECONDS = 30;
+
+/**
+ * Returns the rail trips, each with its stop times in file order as the parallel arrays
+ * `sequences`, `stops` and `seconds` (null where the feed gives no time).
+ */
+export async function readTrips(archive, { lines, routeIds, stopsById }) {
+  const lineIds = new Set(lines.map((line) => line.id));
+  // Trips of other routes map to null: their stop times are skipped, not refused.
+  const tripsById = new Map();
+  await streamRecords(archive, TRIPS_TABLE, (record) => {
+    if (!routeIds.has(record.route_id)) throw new Error(`unknown route_id "${record.route_id}"`);
+    tripsById.set(record.trip_id, lineIds.has(record.route_id) ? createTrip(record) : null);
+  });
+  await readStopTimes(archive, tripsById, stopsById);
+  if (archive.hasFile(FREQUENCIES_TABLE.fileName)) await readFrequencies(archive, tripsById);
+  return [...tripsById.values()].filter((trip) => trip !== null);
+}
+
+function createTrip(record) {
+  return {
+    id: record.trip_id,
+    lineId: record.route_id,
+    serviceId: record.service_id,
+    directionId: parseChoice('direction_id', record.direction_id, DIRECTION_IDS),
+    shapeId: record.shape_id,
+    sequences: [],
+    stops: [],
+    seconds: [],
+    noPickupSequences: null,
+    frequencies: null,
+  };
+}
+
+// The import's hot path, at 345,000 rows: values are trimmed and parsed only on a cache miss.
+function readStopTimes(archive, tripsById, stopsById) {
+  const secondsByText = new Map();
+
+  function readSeconds(text = '') {
+    let seconds = secondsByText.get(text);
+    if (seconds === undefined) {
+      seconds = text.trim() === '' ? null : parseTime(text.trim());
+      secondsByText.set(text, seconds);
+    }
+    return seconds;
+  }
+
+  return streamRows(archive, STOP_TIMES_TABLE, (rows, columns) => {
+    const { trip_id: tripColumn, stop_id: stopColumn, stop_sequence: sequenceColumn } = columns;
+    const { arrival_time: arrivalColumn, departure_time: departureColumn } = columns;
+    const pickupColumn = columns.pickup_type;
+    let tripId = null;
+    let trip = null;
+    for (let index = 0; index < rows.length; index++) {
+      const row = rows[index];
+      if (row[tripColumn] !== tripId) {
+        if (isBlankRow(row)) continue;
+        tripId = row[tripColumn];
+        trip = getReferenced(tripsById, 'trip_id', tripId);
+      }
+      if (trip === null) continue;
+      const stopId = row[stopColumn];
+      const sequence = parseNumber('stop_sequence', row[sequenceColumn]);
+      trip.sequences.push(sequence);
+      trip.stops.push(stopsById.get(stopId) ?? getReferenced(stopsById, 'stop_id', stopId));
+      trip.seconds.push(readSeconds(row[departureColumn]) ?? readSeconds(row[arrivalColumn]));
+      if (row[pickupColumn] === NO_PICKUP) (trip.noPickupSequences ??= []).push(sequence);
+    }
+  });
+}
+
+function readFrequencies(archive, tripsById) {
+  return streamRecords(archive, FREQUENCIES_TABLE, (record) => {
+    const trip = getReferenced(tripsById, 'trip_id', record.trip_id);
+    if (trip === null) return;
+    const headwaySeconds = parseNumber('headway_secs', record.headway_secs);
+    if (headwaySeconds < MIN_HEADWAY_SECONDS) {
+      throw new Error(`headway_secs ${headwaySeconds} is under ${MIN_HEADWAY_SECONDS}`);
+    }
+    (trip.frequencies ??= []).push({
+      startSeconds: parseTime(record.start_time),
+      endSeconds: parseTime(record.end_time),
+      headwaySeconds,
+    });
+  });
+}
+
+function getReferenced(recordsById, columnName, id = '') {
+  const record = recordsById.get(id.trim());
+  if (record === undefined) throw new Error(`unknown ${columnName} "${id}"`);
+  return record;
+}
