@@ -40,7 +40,9 @@ function addBoardings(boardingsByStationId, trip) {
   for (let index = 0; index < trip.stops.length; index += 1) {
     const stop = trip.stops[index];
     if (stop.arrivalMs === null || stop.isHistory || stop.station === trip.terminal) continue;
-    boardingsByStationId.get(stop.station.id).push({ trip, stop });
+    const boardings = boardingsByStationId.get(stop.station.id);
+    const isRepeatedStop = boardings.length > 0 && boardings[boardings.length - 1].trip === trip;
+    if (!isRepeatedStop) boardings.push({ trip, stop });
   }
 }
 

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { inferSchema, initParser } from 'udsv';
+import Papa from 'papaparse';
 
 function resolveFeedPath(...segments) {
   return path.join(process.env.FEEDS_DIRECTORY, ...segments);
@@ -48,5 +48,5 @@ export function readScenarios() {
 /** Returns the rows of a station signs CSV file as objects of strings. */
 export function readSignRows(...segments) {
   const text = new TextDecoder().decode(readFeedFile(...segments));
-  return initParser(inferSchema(text)).stringObjs(text);
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 }
