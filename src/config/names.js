@@ -26,8 +26,8 @@ export const WORD_SPELLINGS = indexByLowerCase(`
 /** Abbreviations, common nouns and the feed's typos in entrance names, by their lower-case form. */
 export const STREET_WORD_SPELLINGS = new Map([
   ...indexByLowerCase(`
-    area baggage bay bridge bus claim connection corner courtyard garage island main parking
-    pavilion pedestrian side terminal train tunnel
+    area baggage bay bus claim connection corner courtyard garage parking
+    pavilion pedestrian side train tunnel
   `),
   ...toMap({
     and: '&',
@@ -56,7 +56,35 @@ export const STREET_WORD_SPELLINGS = new Map([
 ]);
 
 /** Replacements for names that no rule can repair, by `stop_id`. Notes go in parentheses. */
-export const ENTRANCE_NAME_CORRECTIONS = toMap({});
+export const ENTRANCE_NAME_CORRECTIONS = toMap({
+  // Too long or too vague to read at a glance.
+  ENT_A06_W_EL: 'Connecticut Ave south of Veazey St (west side)',
+  ENT_A11_E: 'Parking lot, Tuckerman Ln',
+  ENT_A13_W: 'Chapman Ave between Halpine Rd & Twinbrook Pkwy',
+  ENT_B03_AMTRAK: 'Amtrak terminal (1st St NE)',
+  ENT_B03_S: 'Massachusetts Ave NE (upper concourse, buses, shops)',
+  ENT_D03_F03_N: '7th St & Maryland Ave',
+  ENT_D13_NW: 'Ellin Rd & Harkins Rd',
+  ENT_F07_S: 'Alabama Ave SE near 13th St SE (south side)',
+  ENT_F09_M: 'Naylor Rd & Branch Ave',
+  ENT_F10_B: 'Pedestrian bridge',
+  ENT_K06_N: 'North bus bay',
+  ENT_K06_S: 'Leesburg Pike & I-66',
+  ENT_K08_N: 'I-66 (north side)',
+  ENT_K08_S: 'I-66 (south side)',
+  ENT_N07_N_PAV: 'Sunset Hills Rd (north bus bay)',
+  ENT_N07_N_PAV_EL: 'Sunset Hills Rd (north bus bay)',
+  'ENT_N10_AIRPORT_GATE_1-2': 'Baggage claim 12-13',
+  'ENT_N10_AIRPORT_GATE_3-4': 'Baggage claim 4-5',
+  // Contradicted by the entrance's own coordinates, in one archive or in all.
+  ENT_E02_N: '7th & S St NW (NE corner)',
+  ENT_E02_S: 'R St between 7th & 8th St (north side)',
+  ENT_E04_W: '14th & Irving St NW (SW corner)',
+  ENT_E04_W_EL: '14th & Irving St NW (SW corner)',
+  ENT_N08_S_PAV: 'South bus bay',
+  ENT_N08_S_PAV_EL: 'South bus bay',
+  ENT_N11_N_PAV: 'North bus bay',
+});
 
 function toMap(object) {
   return new Map(Object.entries(object));

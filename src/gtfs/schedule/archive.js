@@ -1,6 +1,8 @@
+import CRC32 from 'crc-32';
 import { Inflate, Unzip, UnzipPassThrough, unzipSync } from 'fflate';
 
 import { MAX_SCHEDULE_UNZIPPED_BYTES, MAX_SCHEDULE_ZIPPED_BYTES } from '../../config/limits';
+import { readChecksums } from './checksums';
 
 // About 40 KB of text, which Hermes inflates and parses in under 10 ms.
 const SLICE_BYTES = 4096;
@@ -57,7 +59,8 @@ function listEntries(zipBytes) {
     return false;
   };
   runZipOperation('Schedule archive', () => unzipSync(zipBytes, { filter: recordEntry }));
-  return entries;
+  const checksums = readChecksums(zipBytes, entries.length);
+  return entries.map((entry, index) => ({ ...entry, checksum: checksums[index] }));
 }
 
 function findFeedDirectory(entries) {
@@ -96,6 +99,7 @@ async function streamEntry(entry, slices, onText, yieldControl) {
   const decoder = new TextDecoder();
   let bytes;
   let byteCount = 0;
+  let checksum = 0;
   const inflate = new Inflate((inflatedBytes) => {
     bytes = inflatedBytes;
   });
@@ -107,10 +111,12 @@ async function streamEntry(entry, slices, onText, yieldControl) {
     byteCount += bytes.length;
     // The size limit was checked against declared sizes, which a zip bomb understates.
     if (byteCount > entry.originalSize) break;
+    checksum = CRC32.buf(bytes, checksum);
     onText(decoder.decode(bytes, { stream: true }));
     await yieldControl();
   }
   if (byteCount !== entry.originalSize) {
     throw new Error(`${entry.name} is corrupt: size is not the declared ${entry.originalSize}`);
   }
+  if (checksum !== entry.checksum) throw new Error(`${entry.name} is corrupt: CRC-32 mismatch`);
 }

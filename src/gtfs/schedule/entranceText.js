@@ -6,7 +6,7 @@ const SIDE_PATTERN = /^(\w+ (?:corner|side))(?: of)? /i;
 const PLATFORM_PATTERN = / for \w+ Line (to .+)$/i;
 const PARENTHESES_PATTERN = / ?\(([^()]*)\)/g;
 const RELATION_PATTERN = / (?:&|at|near|opposite|(?:north|south|east|west) of) /;
-const STREET_SUFFIX_PATTERN = /( (St|Ave|Rd|Dr|Blvd|Ln|Pkwy|Hwy|Pl|Ter))?( [NS][EW])?$/;
+const QUADRANT_PATTERN = / [NS][EW]$/;
 
 /**
  * Splits the feed's name or description of an entrance into its parts. For example,
@@ -38,11 +38,15 @@ export function parseEntranceName(feedText, stationName) {
 /** Shortens a location for a map label: "12th & G St NW" becomes "12th & G". */
 export function shortenLocation(location) {
   const streets = location.split(/,| between /)[0].split(RELATION_PATTERN);
-  if (streets.length === 1) return streets[0].replace(/ [NS][EW]$/, '');
-  return streets
-    .slice(0, 2)
-    .map((street) => street.replace(STREET_SUFFIX_PATTERN, '').replace(/^[NSEW] (?=\w{3})/, ''))
-    .join(' & ');
+  if (streets.length === 1) return streets[0].replace(QUADRANT_PATTERN, '');
+  return streets.slice(0, 2).map(shortenStreet).join(' & ');
+}
+
+function shortenStreet(street) {
+  return street
+    .replace(QUADRANT_PATTERN, '')
+    .replace(/^[NS] (?=\w{3})/, '')
+    .replace(/^(?!(?:North|South|East|West) )(.+) (?:St|Ave|Rd|Dr|Blvd|Ln|Pkwy|Hwy|Pl|Ter)$/, '$1');
 }
 
 // The text before " - " is a sign letter or the station's name, in any of several spellings.
@@ -54,18 +58,21 @@ function removeStationName(text, stationName) {
   const lowerCaseRest = rest.toLowerCase();
   const lowerCaseName = stationName.toLowerCase();
   if (lowerCaseRest.endsWith(`, ${lowerCaseName}`)) return rest.slice(0, -stationName.length - 2);
+  // In "Naylor Rd & Branch Ave", the station's name is the street.
   const hasNamePrefix =
-    separatorIndex === -1 && `${lowerCaseRest} `.startsWith(`${lowerCaseName} `);
-  return hasNamePrefix ? rest.slice(stationName.length) : rest;
+    separatorIndex === -1 &&
+    lowerCaseRest.startsWith(lowerCaseName) &&
+    /\bentrance$/.test(lowerCaseRest);
+  return hasNamePrefix || lowerCaseRest === lowerCaseName ? rest.slice(stationName.length) : rest;
 }
 
 function cleanStreetWords(text) {
-  return normalizeWords(text.replaceAll('.', ''))
+  return normalizeWords(text.replaceAll('.', '').replace(/\b([2-9])St\b/i, '$1 St'))
     .replace(/[A-Za-z]+/g, (word) => STREET_WORD_SPELLINGS.get(word.toLowerCase()) ?? word)
     .replace(/\b(\w+) \1\b/g, '$1')
     .replace(/,(?= ([NS][EW]|between|(north|south|east|west) of)\b)/gi, '')
     .replace(/\b(north|south|east|west)(?= (of|side|entrance|elevator)\b|\))/gi, toLowerCase)
-    .replace(/\b(\d{1,2}) ?(?=St\b|& )/g, (_, number) => `${formatOrdinal(Number(number))} `);
+    .replace(/^(\d{1,2})(?= St\b| & )/, (_, number) => formatOrdinal(Number(number)));
 }
 
 function toLowerCase(text) {

@@ -43,20 +43,24 @@ function getTraversalSeconds({ traversal_time: time, length }) {
   return seconds;
 }
 
-/** Returns the seconds from an entrance to the nearest platform, or null if no path leads there. */
+/**
+ * Returns the seconds from an entrance to its farthest platform, so that leave times hold on both
+ * levels of a transfer station, or null if no path leads to a platform.
+ */
 export function computePlatformSeconds({ edgesByStopId, entranceId, platformIds, stepFreeOnly }) {
   // Dijkstra's algorithm. A station has a few dozen nodes, so the frontier needs no heap.
   const frontier = [{ stopId: entranceId, seconds: 0 }];
   const settledIds = new Set();
+  let platformSeconds = null;
   while (frontier.length > 0) {
     const { stopId, seconds } = frontier.sort((left, right) => right.seconds - left.seconds).pop();
-    if (platformIds.includes(stopId)) return Math.round(seconds);
     if (settledIds.has(stopId)) continue;
     settledIds.add(stopId);
+    if (platformIds.includes(stopId)) platformSeconds = Math.round(seconds);
     for (const edge of edgesByStopId.get(stopId) ?? []) {
       if (settledIds.has(edge.toId) || (stepFreeOnly && !edge.isStepFree)) continue;
       frontier.push({ stopId: edge.toId, seconds: seconds + edge.seconds });
     }
   }
-  return null;
+  return platformSeconds;
 }
