@@ -11,15 +11,8 @@ const TONE_COLORS = {
   warning: { background: 'warningTint', title: 'warning', detail: 'warning' },
 };
 
-/** A tinted banner. With `onPress` it is a button and shows a chevron. */
-export function NoticeBar({
-  icon: Icon,
-  title,
-  detail,
-  detailLineCount,
-  tone = 'neutral',
-  onPress,
-}) {
+/** A tinted banner, which with `onPress` is a button. `lineCount` truncates title and detail. */
+export function NoticeBar({ icon: Icon, title, detail, lineCount, tone = 'neutral', onPress }) {
   const palette = usePalette();
   const colors = TONE_COLORS[tone];
   const style = [styles.bar, { backgroundColor: palette[colors.background] }];
@@ -27,11 +20,11 @@ export function NoticeBar({
     <>
       <Icon size={20} color={palette[colors.title]} />
       <View style={styles.text}>
-        <AppText variant="label" color={colors.title}>
+        <AppText variant="label" color={colors.title} numberOfLines={lineCount}>
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="secondary" color={colors.detail} numberOfLines={detailLineCount}>
+          <AppText variant="secondary" color={colors.detail} numberOfLines={lineCount}>
             {detail}
           </AppText>
         ) : null}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { NoticeBar } from '../../components/NoticeBar';
+import { SkeletonCard } from '../../components/SkeletonCard';
+import { selectSettings } from '../../store/settings';
+
+const UNCHECKED_TITLE = "Couldn't check for alerts";
+const NO_ALERTS_TITLE = 'No reported disruptions.';
+
+function NoAlerts() {
+  const navigation = useNavigation();
+  const { pushEnabled } = useSelector(selectSettings);
+  return (
+    <EmptyState
+      icon={CircleCheck}
+      title={NO_ALERTS_TITLE}
+      message="Delays, closures and single-tracking show up here when Metro reports them."
+    >
+      <Button
+        variant="secondary"
+        label={pushEnabled ? 'Choose your lines' : 'Get alerts for your lines'}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </EmptyState>
+  );
+}
+
+/** What precedes the alert cards, or replaces them when there are none. */
+export function AlertListStatus({ status, activeCount, upcomingCount, hasFocusEnded, onRetry }) {
+  const isEmpty = activeCount + upcomingCount === 0;
+
+  if (status === 'loading') {
+    return (
+      <>
+        <SkeletonCard />
+        <SkeletonCard />
+      </>
+    );
+  }
+  if (status === 'unchecked' && isEmpty) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title={UNCHECKED_TITLE}
+        message="There may be disruptions that we can't see. We'll keep trying."
+      >
+        <Button label="Try again" onPress={onRetry} />
+      </EmptyState>
+    );
+  }
+  if (status === 'unchecked') {
+    return <NoticeBar icon={CloudOff} title={UNCHECKED_TITLE} detail="These may be out of date." />;
+  }
+  if (isEmpty) return <NoAlerts />;
+  if (activeCount === 0)
+    return <NoticeBar tone="accent" icon={CircleCheck} title={NO_ALERTS_TITLE} />;
+  if (hasFocusEnded) {
+    return <NoticeBar icon={CircleCheck} title="The alert that you opened has ended." />;
+  }
+  return null;
+}

@@ -1,0 +1,68 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Clock from 'lucide-react-native/icons/clock';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { ListCard } from '../../components/Card';
+import { ExpandableRow } from '../../components/ExpandableRow';
+import { Row, RowText } from '../../components/Row';
+import { RowIcon } from '../../components/RowIcon';
+import { Section } from '../../components/Section';
+import { formatCount, formatDay } from '../../domain/format';
+import { useStationOutages } from '../../hooks/useStationOutages';
+
+const SUMMARIES = {
+  loading: { icon: Clock, title: 'Checking elevators…' },
+  unknown: {
+    icon: CloudOff,
+    title: "Couldn't check elevators",
+    detail: 'Some may be out of service.',
+  },
+  known: { icon: ArrowUpDown, title: 'No elevator outages reported' },
+};
+
+function describeOutage({ location, reason, returnMs }) {
+  const estimate = returnMs && `Expected back ${formatDay(returnMs)}`;
+  return [location, reason, estimate].filter(Boolean).join(' · ');
+}
+
+export function OutageSection({ station }) {
+  const { status, elevators = [], escalators = [] } = useStationOutages(station);
+  const summary = SUMMARIES[status];
+
+  return (
+    <Section title="Elevators and escalators">
+      <ListCard>
+        {elevators.length === 0 && (
+          <Row accessible>
+            <RowIcon icon={summary.icon} tone="neutral" />
+            <RowText title={summary.title} detail={summary.detail} />
+          </Row>
+        )}
+        {elevators.map((outage) => (
+          <Row key={outage.id} accessible>
+            <RowIcon icon={TriangleAlert} tone="warning" />
+            <RowText
+              title="Elevator out of service"
+              titleColor="warning"
+              detail={[outage.description, describeOutage(outage)].filter(Boolean).join('\n')}
+            />
+          </Row>
+        ))}
+        {escalators.length > 0 && (
+          <ExpandableRow
+            icon={TrendingUp}
+            tone="neutral"
+            title={`${formatCount(escalators.length, 'escalator')} out of service`}
+          >
+            {escalators.map((outage) => (
+              <Row key={outage.id} accessible>
+                <RowText title={outage.description} detail={describeOutage(outage)} />
+              </Row>
+            ))}
+          </ExpandableRow>
+        )}
+      </ListCard>
+    </Section>
+  );
+}

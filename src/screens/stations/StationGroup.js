@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/Card';
+import { LineDiscs } from '../../components/LineDisc';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { StarIcon } from '../../components/StarIcon';
+import { SPACE } from '../../config/theme';
+import { describeLines } from '../../domain/accessibilityLabels';
+import { useLines } from '../../hooks/useLines';
+import { usePalette } from '../../hooks/usePalette';
+import { selectIsFavorite } from '../../store/favorites';
+
+const StationRow = memo(function StationRow({ station }) {
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const lines = useLines(station.lineIds);
+  const isFavorite = useSelector((state) => selectIsFavorite(state, station.id));
+
+  function openStation() {
+    Keyboard.dismiss();
+    navigation.navigate('Station', { stationId: station.id });
+  }
+
+  return (
+    <Row
+      aria-label={`${station.name}${isFavorite ? ', favorite' : ''}. ${describeLines(lines)}`}
+      onPress={openStation}
+      style={styles.row}
+    >
+      <View style={styles.title}>
+        <AppText variant="row" style={styles.name}>
+          {station.name}
+        </AppText>
+        {isFavorite && <StarIcon isFilled size={16} color={palette.favorite} />}
+      </View>
+      <View importantForAccessibility="no-hide-descendants">
+        <LineDiscs lines={lines} />
+      </View>
+      <ChevronRight size={18} color={palette.secondaryText} />
+    </Row>
+  );
+});
+
+export function StationGroup({ initial, stations }) {
+  return (
+    <Section title={initial}>
+      <ListCard>
+        {stations.map((station) => (
+          <StationRow key={station.id} station={station} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.sm, paddingRight: SPACE.md },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+});

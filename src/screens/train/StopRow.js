@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { LineDiscs } from '../../components/LineDisc';
+import { Row } from '../../components/Row';
+import { RADIUS, SPACE } from '../../config/theme';
+import { describeLines } from '../../domain/accessibilityLabels';
+import { formatClockTime } from '../../domain/format';
+import { getLines } from '../../domain/networkIndex';
+import { useClockFormat } from '../../hooks/useClockFormat';
+import { usePalette } from '../../hooks/usePalette';
+import { selectNetworkIndex } from '../../store/schedule';
+
+const TIME_WIDTH = 44;
+const MAX_TIME_SCALE = 1.4;
+
+export const StopRow = memo(function StopRow({
+  stop,
+  line,
+  isRiderStation,
+  hasTrackAbove,
+  hasTrackBelow,
+}) {
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const clockFormat = useClockFormat();
+  const timeWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TIME_SCALE);
+  const networkIndex = useSelector(selectNetworkIndex);
+
+  const { stationId, timeMs, isSkipped } = stop;
+  const station = networkIndex.stationsById.get(stationId);
+  const transferLineIds = isSkipped ? [] : station.lineIds.filter((id) => id !== line.id);
+  const transferLines = getLines(networkIndex, transferLineIds);
+  const time = timeMs && formatClockTime(timeMs, { ...clockFormat, omitsPeriod: true });
+  const labelParts = [
+    station.name,
+    isSkipped ? 'skipped' : time,
+    transferLines.length > 0 && `transfer to ${describeLines(transferLines)}`,
+  ];
+
+  const servedColor = isRiderStation ? palette.text : line.colorHex;
+  const markerColor = isSkipped ? palette.switchTrack : servedColor;
+  const trackStyle = { backgroundColor: line.colorHex };
+
+  return (
+    <Row
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.push('Station', { stationId })}
+      style={[styles.row, isRiderStation && { backgroundColor: palette.accentTint }]}
+    >
+      <AppText
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_TIME_SCALE}
+        style={{ width: timeWidth }}
+      >
+        {time ?? '–'}
+      </AppText>
+      <View style={styles.rail}>
+        <View style={[styles.track, hasTrackAbove && trackStyle]} />
+        <View style={[styles.track, hasTrackBelow && trackStyle]} />
+        <View
+          style={[
+            styles.marker,
+            isSkipped && styles.skippedMarker,
+            { borderColor: markerColor, backgroundColor: palette.surface },
+          ]}
+        />
+      </View>
+      <View importantForAccessibility="no-hide-descendants" style={styles.station}>
+        <AppText
+          variant={isRiderStation ? 'rowTitle' : 'row'}
+          color={isSkipped ? 'secondaryText' : 'text'}
+          style={[styles.name, isSkipped && styles.skippedName]}
+        >
+          {station.name}
+        </AppText>
+        {isSkipped && (
+          <AppText variant="label" color="warning">
+            Skipped
+          </AppText>
+        )}
+        {transferLines.length > 0 && <LineDiscs lines={transferLines} size={20} />}
+      </View>
+    </Row>
+  );
+}, isDeepEqual);
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.sm, paddingVertical: 0 },
+  rail: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: 18 },
+  track: { flex: 1, width: 6 },
+  marker: {
+    position: 'absolute',
+    width: 18,
+    height: 18,
+    borderWidth: 4,
+    borderRadius: RADIUS.pill,
+  },
+  skippedMarker: { width: 12, height: 12, borderWidth: 2 },
+  station: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+    paddingLeft: SPACE.sm,
+    paddingVertical: SPACE.sm,
+  },
+  name: { flexShrink: 1 },
+  skippedName: { textDecorationLine: 'line-through' },
+});
