@@ -10,9 +10,9 @@ const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 const MIN_STATION_DISTANCE_METERS = 100;
 
 // Fitted to recorded predictions; docs/arrivals.md has the method and the results.
-const BASE_MARGIN_SECONDS = 45;
+const BASE_MARGIN_SECONDS = 40;
 const MARGIN_SECONDS_PER_HORIZON_MINUTE = 4;
-const NOT_STARTED_MARGIN_SECONDS = 45;
+const NOT_STARTED_MARGIN_SECONDS = 60;
 const MAX_MARGIN_HORIZON_MINUTES = 20;
 
 function isUsablePosition(position, station, nowMs) {
