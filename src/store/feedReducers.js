@@ -42,6 +42,7 @@ export function createFeedReducer(kind) {
       .addCase(clearFeedCaches, (feed) => {
         feed.cache = null;
         feed.confirmedAtMs = null;
+        if (feed.connection === 'online') feed.connection = 'pending';
       })
       .addMatcher(matchKind(startRequest), (feed, { payload }) => {
         feed.latestRequestId = payload.requestId;

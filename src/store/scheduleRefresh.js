@@ -1,6 +1,4 @@
 import { getApplicableCheck, isScheduleRefreshDue } from '../domain/scheduleAge';
-import { isWithinWindow } from '../domain/timeWindow';
-import { assertScheduleCoversNetwork, importSchedule } from '../gtfs/importSchedule';
 import { relinkFavorites } from './favorites';
 import { selectClockOffsetMs, selectIsConnected } from './feeds';
 import { selectIsForeground } from './lifecycle';
@@ -11,21 +9,12 @@ import {
   setNetworkIndex,
   setScheduleRefreshing,
 } from './schedule';
-
-// A timer costs up to a frame, so yielding after every step would multiply the import's duration.
-const IMPORT_SLICE_MS = 16;
-
-function createYieldControl(clock) {
-  let startMs = clock.getTimeMs();
-  return async () => {
-    if (isWithinWindow({ startMs, durationMs: IMPORT_SLICE_MS }, clock.getTimeMs())) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    startMs = clock.getTimeMs();
-  };
-}
+import { createYieldControl } from './yieldControl';
 
 function installSchedule(zipBytes) {
   return async (dispatch, getState, { scheduleRepository, clock }) => {
+    // Required here, so that a launch does not evaluate the importer and its libraries.
+    const { assertScheduleCoversNetwork, importSchedule } = require('../gtfs/importSchedule');
     const yieldControl = createYieldControl(clock);
     const schedule = await importSchedule(zipBytes, { yieldControl });
     assertScheduleCoversNetwork(schedule, selectNetworkIndex(getState()));
