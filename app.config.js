@@ -17,6 +17,26 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+// Added by ShortcutBadger, a dependency of expo-notifications. The app sets no launcher badge.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 // expo-notifications adds the remote push entitlement, and expo-task-manager the 'fetch' background
 // mode. The app posts only local notifications, from a 'processing' task.
 function withoutUnusedIosCapabilities(config) {
@@ -43,6 +63,10 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // HTTPS only, apart from a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -51,7 +75,7 @@ module.exports = {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/monochrome-icon.png',
     },
-    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
   },
   plugins: [
     // The first plugin's changes are applied last, after those that it undoes.
