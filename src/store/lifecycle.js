@@ -44,6 +44,7 @@ export const lifecycleReducer = lifecycleSlice.reducer;
 export const { setAppState, setShouldSkipResume, setVisibleStation } = lifecycleSlice.actions;
 
 export const selectIsForeground = (state) => state.lifecycle.isForeground;
+export const selectIsInBackground = (state) => state.lifecycle.hasEnteredBackground;
 export const selectIsPromptOpen = (state) => state.lifecycle.isPromptOpen;
 export const selectVisibleStationId = (state) => state.lifecycle.visibleStationId;
 

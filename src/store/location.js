@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { LOCATION_TIMEOUT_MS, MINUTE_MS } from '../config/limits';
 import { withTimeout } from '../services/withTimeout';
-import { selectIsPromptOpen, showPermissionPrompt } from './lifecycle';
+import { selectIsInBackground, selectIsPromptOpen, showPermissionPrompt } from './lifecycle';
 
 const MAX_SHOWN_POSITION_AGE_MS = 5 * MINUTE_MS;
 
@@ -66,7 +66,8 @@ export function refreshLocation() {
 export function requestLocation() {
   return async (dispatch, getState, { location, logger }) => {
     const status = await dispatch(refreshLocation());
-    if (status !== 'needsPermission' || selectIsPromptOpen(getState())) return;
+    const canPrompt = !selectIsPromptOpen(getState()) && !selectIsInBackground(getState());
+    if (status !== 'needsPermission' || !canPrompt) return;
 
     try {
       await dispatch(showPermissionPrompt(location.requestPermission));

@@ -36,7 +36,9 @@ export function startLifecycle({ store, persistor, services }) {
     if (!selectIsForeground(getState())) dispatch(setShouldSkipResume(true));
   }
 
-  // iOS mounts the whole app when it launches it for a background task.
+  // iOS mounts the whole app when it launches it for a background task, and a launch can precede
+  // the first 'active' event. That event is not a resume: the launch has chosen the screen.
+  dispatch(setShouldSkipResume(true));
   dispatch(setAppState(services.appState.getState()));
 
   const unsubscribeFunctions = [
