@@ -1,5 +1,3 @@
-const { withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
-
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.railcue';
@@ -37,20 +35,6 @@ const LAUNCHER_BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-// expo-notifications adds the remote push entitlement, and expo-task-manager the 'fetch' background
-// mode. The app posts only local notifications, from a 'processing' task.
-function withoutUnusedIosCapabilities(config) {
-  const withoutRemotePush = withEntitlementsPlist(config, (entitlementsConfig) => {
-    delete entitlementsConfig.modResults['aps-environment'];
-    return entitlementsConfig;
-  });
-  return withInfoPlist(withoutRemotePush, (infoConfig) => {
-    const { modResults } = infoConfig;
-    modResults.UIBackgroundModes = modResults.UIBackgroundModes.filter((mode) => mode !== 'fetch');
-    return infoConfig;
-  });
-}
-
 module.exports = {
   name: 'Railcue',
   slug: 'railcue',
@@ -60,6 +44,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -79,7 +64,7 @@ module.exports = {
   },
   plugins: [
     // The first plugin's changes are applied last, after those that it undoes.
-    withoutUnusedIosCapabilities,
+    './plugins/withoutUnusedIosCapabilities',
     '@maplibre/maplibre-react-native',
     'expo-background-task',
     [

@@ -29,11 +29,10 @@ function listMethods(services) {
 }
 
 // Without a key, the feed client warns that live feeds are off.
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+jest.spyOn(console, 'warn').mockImplementation(() => {});
+require('../../index');
 
 test('the entry keeps the splash up, defines the background task and registers the app', () => {
-  require('../../index');
-
   expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
   expect(TaskManager.isTaskDefined('check-alerts')).toBe(true);
   expect(AppRegistry.getAppKeys()).toContain('main');
