@@ -12,12 +12,12 @@ function getCountdown(remainingMs) {
   return { label: `${minutes} min`, minutes };
 }
 
-function createPrediction({ trip, stop }, nowMs) {
+function createPrediction({ trip, stop }, stationId, nowMs) {
   const { label, minutes } = getCountdown(stop.arrivalMs - nowMs);
   return {
     key: `${trip.key}:${stop.stopId}`,
     tripKey: trip.key,
-    stationId: stop.station.id,
+    stationId,
     platformStopId: stop.stopId,
     lineId: trip.lineId,
     destination: trip.terminal.name,
@@ -43,7 +43,7 @@ export function getStationArrivals({ station, tripFeed, nowMs }) {
       label,
       predictions: boardings
         .slice(0, MAX_PREDICTIONS_PER_DIRECTION)
-        .map((boarding) => createPrediction(boarding, nowMs)),
+        .map((boarding) => createPrediction(boarding, station.id, nowMs)),
     }),
   );
   const hasPredictions = directions.some(({ predictions }) => predictions.length > 0);

@@ -40,7 +40,7 @@ function compareBoardings(left, right) {
  */
 export function getBoardingsByDirection({ station, tripIndex, nowMs }) {
   const directions = station.directionGroups.map(({ id, label }) => ({ id, label, boardings: [] }));
-  const boardings = (tripIndex.boardingsByStationId.get(station.id) ?? [])
+  const boardings = (tripIndex.boardingsByStopId.get(station.id) ?? [])
     .filter(({ stop }) => isUpcomingStop(stop, nowMs))
     .filter(({ stop }) => stop.arrivalMs - nowMs <= MAX_PREDICTION_HORIZON_MS)
     .sort(compareBoardings);

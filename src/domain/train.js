@@ -19,21 +19,23 @@ export function getTrain({ tripKey, tripFeed, nowMs }) {
   const feedStatus = getFeedStatus(tripFeed, nowMs);
   if (!hasUsableData(feedStatus)) return { status: feedStatus };
 
-  const trip = tripFeed.tripIndex.tripsByKey.get(tripKey);
-  const nextIndex = trip ? trip.stops.findIndex((stop) => isUpcomingStop(stop, nowMs)) : -1;
+  const { tripsByKey, stationsByStopId } = tripFeed.tripIndex;
+  const trip = tripsByKey.get(tripKey);
+  const stops = trip ? trip.stops.filter((stop) => stationsByStopId.has(stop.stopId)) : [];
+  const nextIndex = stops.findIndex((stop) => isUpcomingStop(stop, nowMs));
   if (nextIndex === -1) return { status: 'untracked' };
 
-  const hasPassedStop = trip.stops.slice(0, nextIndex).some((stop) => !stop.isSkipped);
+  const hasPassedStop = stops.slice(0, nextIndex).some((stop) => !stop.isSkipped);
   return {
     status: hasPassedStop ? 'running' : 'notStarted',
     isOffline: feedStatus === 'offline',
     lineId: trip.lineId,
     destination: trip.terminal.name,
     cars: trip.cars,
-    isTurnedShort: trip.stops[trip.stops.length - 1].isSkipped,
-    stops: getRemainingStops(trip.stops, nextIndex, nowMs).map((stop) => ({
+    isTurnedShort: stops[stops.length - 1].isSkipped,
+    stops: getRemainingStops(stops, nextIndex, nowMs).map((stop) => ({
       key: stop.stopId,
-      stationId: stop.station.id,
+      stationId: stationsByStopId.get(stop.stopId).id,
       timeMs: stop.arrivalMs,
       isSkipped: stop.isSkipped,
     })),

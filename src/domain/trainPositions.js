@@ -24,10 +24,10 @@ function computeProgress(lastStop, nextStop, nowMs) {
 }
 
 // The way to the next timed stop has several legs when the train skips stations.
-function findRun(stops, lastIndex, trackIndex) {
+function findRun(stops, lastIndex, findLegBetween) {
   const legs = [];
   for (let index = lastIndex + 1; index < stops.length; index += 1) {
-    const leg = findLeg(trackIndex, stops[index - 1].station.id, stops[index].station.id);
+    const leg = findLegBetween(stops[index - 1], stops[index]);
     if (!leg) return null;
     legs.push(leg);
     if (stops[index].arrivalMs !== null) return { legs, nextStop: stops[index] };
@@ -35,9 +35,9 @@ function findRun(stops, lastIndex, trackIndex) {
   return null;
 }
 
-function locateTrain(trip, trackIndex, nowMs) {
+function locateTrain(trip, findLegBetween, nowMs) {
   const lastIndex = findLastReachedIndex(trip.stops, nowMs);
-  const run = lastIndex === -1 ? null : findRun(trip.stops, lastIndex, trackIndex);
+  const run = lastIndex === -1 ? null : findRun(trip.stops, lastIndex, findLegBetween);
   if (!run) return null;
 
   const { legs, nextStop } = run;
@@ -64,7 +64,11 @@ function locateTrain(trip, trackIndex, nowMs) {
 /** Interpolates each running train between its last and next stop. Empty unless the feed is live. */
 export function getTrainPositions({ tripFeed, trackIndex, nowMs }) {
   if (getFeedStatus(tripFeed, nowMs) !== 'live') return [];
-  return [...tripFeed.tripIndex.tripsByKey.values()]
-    .map((trip) => locateTrain(trip, trackIndex, nowMs))
+
+  const { tripsByKey, stationsByStopId } = tripFeed.tripIndex;
+  const getStationId = (stop) => stationsByStopId.get(stop.stopId)?.id;
+  const findLegBetween = (from, to) => findLeg(trackIndex, getStationId(from), getStationId(to));
+  return [...tripsByKey.values()]
+    .map((trip) => locateTrain(trip, findLegBetween, nowMs))
     .filter(Boolean);
 }

@@ -19,7 +19,8 @@ function indexDepartures(captures) {
     for (const trip of tripFeed.tripIndex.tripsByKey.values()) {
       for (const stop of trip.stops) {
         if (stop.departureMs === null || stop.departureMs > timeMs + CAPTURE_INTERVAL_MS) continue;
-        departuresMs.set(`${trip.key}@${stop.station.id}`, stop.departureMs);
+        const station = networkIndex.stationsByStopId.get(stop.stopId);
+        departuresMs.set(`${trip.key}@${station.id}`, stop.departureMs);
       }
     }
   }

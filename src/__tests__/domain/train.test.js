@@ -68,6 +68,19 @@ test('marks the stops after a short turn as skipped', () => {
   });
 });
 
+test('omits a stop that the network lacks', () => {
+  const stops = [
+    ['PF_A03_1', 60],
+    ['PF_Z99_C', 120],
+    ['PF_A02_C', 180],
+  ];
+  const tripFeed = buildTripFeed({ trips: [buildTrip({ stops })] });
+
+  const train = getTrain({ tripKey: 'trip-1', tripFeed, nowMs: NOW_MS });
+
+  expect(getStationIds(train)).toEqual(['STN_A03', 'STN_A02']);
+});
+
 test('is untracked once the trip has left the feed', () => {
   expect(getTrainWithOffsets([60, 180], { tripKey: 'other' })).toEqual({ status: 'untracked' });
 });
