@@ -9,13 +9,18 @@ const decodedByBytes = new WeakMap();
 
 /** Decodes each `bytes` object once, for validation and selectors alike. Throws if invalid. */
 export function decodePayload(kind, bytes) {
-  if (!decodedByBytes.has(bytes)) decodedByBytes.set(bytes, DECODERS_BY_KIND[kind](bytes));
+  try {
+    if (!decodedByBytes.has(bytes)) decodedByBytes.set(bytes, DECODERS_BY_KIND[kind](bytes));
+  } catch (cause) {
+    throw new Error(`Could not decode the ${kind} feed: ${cause.message}`, { cause });
+  }
   return decodedByBytes.get(bytes);
 }
 
 export function areBytesEqual(left, right) {
-  if (left.length !== right.length) return false;
-  for (let index = 0; index < left.length; index += 1) {
+  const { length } = left;
+  if (length !== right.length) return false;
+  for (let index = 0; index < length; index += 1) {
     if (left[index] !== right[index]) return false;
   }
   return true;

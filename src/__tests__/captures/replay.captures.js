@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFakeStorage } from '../../../dev/fakeStorage';
 import { createCaptureSource } from '../../../dev/feedSources';
 import { decodeTripUpdates } from '../../gtfs/decodeTripUpdates';
@@ -57,6 +57,10 @@ function measureStoredLength({ items }) {
   return Object.values(items).reduce((length, text) => length + text.length, 0);
 }
 
+function measurePayloadLength({ tripsBytes }) {
+  return JSON.stringify(Buffer.from(tripsBytes).toString('latin1')).length;
+}
+
 /** Returns what the app showed and stored 25 s after each capture. */
 async function replayRecording(recording, seed) {
   const plan = planFaults(seed, recording.length);
@@ -83,8 +87,9 @@ async function replayRecording(recording, seed) {
       ageMs: Date.now() - decodeTripUpdates(lastGoodCapture.tripsBytes).timestampMs,
       hasTimes: FAVORITE_IDS.some((stationId) => app.getArrivals(stationId).directions),
       favoriteIds: app.select(selectFavorites).map(({ stationId }) => stationId),
+      // Whatever is stored beside the one current trips payload.
       overheadLength:
-        measureStoredLength(app.services.storage) - (lastGoodCapture.tripsBytes.length * 4) / 3,
+        measureStoredLength(app.services.storage) - measurePayloadLength(lastGoodCapture),
       errors: app.services.logger.entries.filter(({ level }) => level === 'error'),
     });
   }

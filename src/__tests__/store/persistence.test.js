@@ -1,4 +1,5 @@
 import { createFakeStorage } from '../../../dev/fakeStorage';
+import { buildAlert } from '../../../dev/feedFixtures';
 import { addFavorite, selectFavorites } from '../../store/favorites';
 import { selectAlertFeed } from '../../store/feeds';
 import { selectLastViewed } from '../../store/lastViewed';
@@ -7,6 +8,7 @@ import { selectHasStorageFailure } from '../../store/storageStatus';
 import FORMAT_1_SAMPLE from '../fixtures/storageFormat1.json';
 import {
   advanceSeconds,
+  createTrainSource,
   disconnect,
   flushWork,
   installFakeTimers,
@@ -72,8 +74,8 @@ describe('invalid data', () => {
   test.each([
     ['not JSON', '{"version":1,"payl'],
     ['of another version', { ...FORMAT_1_SAMPLE['railcue:trips'], version: 2 }],
-    ['not base64', { ...FORMAT_1_SAMPLE['railcue:trips'], payload: '%' }],
-    ['not protobuf', { ...FORMAT_1_SAMPLE['railcue:trips'], payload: 'PGh0bWw+' }],
+    ['without a payload', { ...FORMAT_1_SAMPLE['railcue:trips'], payload: null }],
+    ['not protobuf', { ...FORMAT_1_SAMPLE['railcue:trips'], payload: '<html>' }],
   ])("a feed cache that is %s is dropped, and the rider's data stays", async (name, value) => {
     const storage = createSampleStorage({ 'railcue:trips': value });
 
@@ -238,6 +240,15 @@ describe('saving', () => {
     app.services.appState.goToBackground();
 
     expect(getFavoriteNames(await relaunchStore(app))).toEqual(['Dupont Circle']);
+  });
+
+  test('a payload too large for one row is used but not stored', async () => {
+    const alerts = [buildAlert({ description: 'x'.repeat(1500000) })];
+
+    const app = await launchStore({ source: createTrainSource(330, { alerts }) });
+
+    expect(app.select(selectAlertFeed).alerts).toHaveLength(1);
+    expect(app.services.storage.writtenKeys).not.toContain('railcue:alerts');
   });
 
   test('saved minutes can be cleared', async () => {

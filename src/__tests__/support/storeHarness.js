@@ -65,6 +65,7 @@ export function startStore({ prepare, transitFeed, ...options } = {}) {
   return {
     ...startApp({ store, persistor, services }),
     services,
+    store,
     dispatch: store.dispatch,
     select,
     getArrivals,

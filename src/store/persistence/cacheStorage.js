@@ -1,3 +1,6 @@
+// Android cannot read a row near 2 MB, and a full 6 MB database would also refuse the rider's data.
+const MAX_VALUE_LENGTH = 1500000;
+
 /**
  * A redux-persist storage engine for one value that the next response can replace, kept in the
  * state's `cache` field. Failures are logged and otherwise harmless.
@@ -21,7 +24,9 @@ export function createCacheStorage({ storage, logger, parse, serialize }) {
       if (cache === storedCache) return;
       storedCache = cache;
       try {
-        await (cache ? storage.setItem(key, serialize(cache)) : storage.removeItem(key));
+        const text = cache && serialize(cache);
+        if (text && text.length <= MAX_VALUE_LENGTH) await storage.setItem(key, text);
+        else await storage.removeItem(key);
       } catch (error) {
         logger.warn(`Could not save ${key}: ${error.message}`);
       }

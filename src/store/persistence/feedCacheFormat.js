@@ -1,8 +1,10 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { decodePayload } from '../feedPayload';
 
 const FORMAT_VERSION = 1;
+// One character per byte. Base64 is half the size, but Hermes needs a whole frame to encode it.
+const IS_LATIN1 = true;
 
 const version = v.literal(FORMAT_VERSION);
 const milliseconds = v.pipe(v.number(), v.finite());
@@ -15,13 +17,14 @@ const FEED_TIMING_SCHEMA = v.object({
 });
 
 export function serializeFeedCache({ bytes, fetchedAtMs }) {
-  return JSON.stringify({ version: FORMAT_VERSION, fetchedAtMs, payload: fromByteArray(bytes) });
+  const payload = strFromU8(bytes, IS_LATIN1);
+  return JSON.stringify({ version: FORMAT_VERSION, fetchedAtMs, payload });
 }
 
 /** Returns `{ bytes, fetchedAtMs }`. Throws unless the payload decodes as a feed of `kind`. */
 export function parseFeedCache(kind, text) {
   const { fetchedAtMs, payload } = v.parse(FEED_CACHE_SCHEMA, JSON.parse(text));
-  const bytes = toByteArray(payload);
+  const bytes = strToU8(payload, IS_LATIN1);
   decodePayload(kind, bytes);
   return { bytes, fetchedAtMs };
 }
