@@ -69,12 +69,15 @@ test('notifies once when a background run overlaps a foreground poll', async () 
   publishAlerts(services, [buildAlert({ id: 'new' })]);
   const periods = [{ startMs: null, endMs: null }];
   const resolvedAlert = { ...buildAlert({ id: 'new' }), ids: ['new'], stationIds: [], periods };
+  const { setItem } = services.storage;
+  jest.spyOn(services.storage, 'setItem').mockImplementation(async (key, value) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    await setItem(key, value);
+  });
 
-  await Promise.all([
-    services.pushRelay.checkFeed(),
-    services.pushRelay.handleAlerts([resolvedAlert], NOW_MS),
-    services.pushRelay.checkFeed(),
-  ]);
+  services.pushRelay.checkFeed();
+  services.pushRelay.handleAlerts([resolvedAlert], NOW_MS);
+  await jest.runAllTimersAsync();
 
   expect(getPostedAlertIds(services)).toEqual(['new']);
 });

@@ -11,15 +11,14 @@ import {
 } from '../../store/lifecycle';
 import { requestLocation } from '../../store/location';
 import { setPushEnabled } from '../../store/push';
-import { advanceTime, launchStore } from '../support/launchStore';
+import { flushWork, installFakeTimers, launchStore } from '../support/storeHarness';
 
 function switchAwayAndBack({ services }) {
   services.appState.goToBackground();
   services.appState.returnToForeground();
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2026, 9, 28, 21) }));
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 test('is not in the foreground after the app goes to the background', async () => {
   const app = await launchStore();
@@ -32,7 +31,7 @@ test('is not in the foreground after the app goes to the background', async () =
 test('requests no feed when the OS launches the app in the background', async () => {
   const app = await launchStore({ appState: createFakeAppState({ state: 'background' }) });
 
-  await advanceTime(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(app.services.transitFeed.requests).toEqual([]);
 });
@@ -92,7 +91,10 @@ describe.each([
   let app;
 
   beforeEach(async () => {
-    app = await launchStore({ location: { permission: 'undetermined' } });
+    app = await launchStore({
+      location: { permission: 'undetermined' },
+      notificationPermission: 'undetermined',
+    });
     await leaveAndReturn(app);
   });
 
@@ -121,7 +123,7 @@ test("is not a resume when a prompt's answer arrives before the return", async (
 });
 
 test('counts the resume after a permission request that showed no dialog', async () => {
-  const app = await launchStore({ notificationPermission: 'granted' });
+  const app = await launchStore();
   await app.dispatch(setPushEnabled(true));
 
   switchAwayAndBack(app);
@@ -143,11 +145,11 @@ test('stores the visible station on leaving, while timers are frozen', async () 
   const storage = createFakeStorage();
   const app = await launchStore({ storage });
   app.dispatch(setVisibleStation('STN_A02'));
-  await advanceTime(30 * MINUTE_MS);
+  jest.setSystemTime(Date.parse('2026-10-28T21:30:00Z'));
 
   app.services.appState.goToBackground();
   jest.clearAllTimers();
-  await advanceTime();
+  await flushWork();
   app.stop();
 
   expect((await launchStore({ storage })).select(selectLastViewed)).toEqual({
@@ -159,8 +161,9 @@ test('stores the visible station on leaving, while timers are frozen', async () 
 test("keeps the time of leaving when the return passes through 'inactive'", async () => {
   const app = await launchStore();
   app.dispatch(setVisibleStation('STN_A02'));
+  jest.setSystemTime(Date.parse('2026-10-28T21:00:00Z'));
   app.services.appState.goToBackground();
-  await advanceTime(11 * MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(11 * MINUTE_MS);
 
   app.services.appState.setState('inactive');
   app.services.appState.returnToForeground();

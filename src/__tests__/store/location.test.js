@@ -1,15 +1,14 @@
 import { MINUTE_MS } from '../../config/limits';
 import { refreshLocation, requestLocation, selectLocation } from '../../store/location';
-import { advanceTime, launchStore } from '../support/launchStore';
+import { flushWork, installFakeTimers, launchStore } from '../support/storeHarness';
 
-const NOW_MS = Date.UTC(2026, 9, 28, 21);
 const DOWNTOWN = { lat: 38.9, lon: -77.03, accuracyMeters: 20 };
 const BETHESDA = { lat: 38.98, lon: -77.09, accuracyMeters: 2000 };
 
 async function launchAndRequest(location) {
   const app = await launchStore({ location: { position: DOWNTOWN, ...location } });
   app.dispatch(requestLocation());
-  await advanceTime();
+  await jest.advanceTimersByTimeAsync(0);
   return app;
 }
 
@@ -20,18 +19,17 @@ function getStatus(app) {
 async function switchAwayAndBack({ services }) {
   services.appState.goToBackground();
   services.appState.returnToForeground();
-  await advanceTime();
+  await flushWork();
 }
 
-beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 test('reads the position once, and stamps it with device time', async () => {
   const app = await launchAndRequest();
 
   expect(app.select(selectLocation)).toEqual({
     status: 'ready',
-    position: { lat: 38.9, lon: -77.03, accuracyMeters: 20, timestampMs: NOW_MS },
+    position: { lat: 38.9, lon: -77.03, accuracyMeters: 20, timestampMs: Date.now() },
   });
   expect(app.services.location.getReadCount()).toBe(1);
 });
@@ -56,17 +54,17 @@ test.each([
 ])('a slow read has, after %i ms, the status %s', async (durationMs, expectedStatus) => {
   const app = await launchAndRequest({ mode: 'slow' });
 
-  await advanceTime(durationMs);
+  await jest.advanceTimersByTimeAsync(durationMs);
 
   expect(getStatus(app)).toBe(expectedStatus);
 });
 
 test('does not count the time in the prompt toward the timeout', async () => {
   const app = await launchAndRequest({ permission: 'undetermined', promptAnswer: 'pending' });
-  await advanceTime(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   app.services.location.answerPrompt('granted');
-  await advanceTime();
+  await flushWork();
 
   expect(getStatus(app)).toBe('ready');
 });
@@ -79,7 +77,7 @@ test('opens one prompt for two simultaneous requests', async () => {
 
   app.dispatch(requestLocation());
   app.dispatch(requestLocation());
-  await advanceTime();
+  await flushWork();
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });
@@ -120,7 +118,7 @@ test("keeps a later request's position when an earlier request times out", async
   app.services.location.setPosition(BETHESDA);
 
   await app.dispatch(requestLocation());
-  await advanceTime(30000);
+  await jest.advanceTimersByTimeAsync(30000);
 
   expect(app.select(selectLocation)).toMatchObject({ status: 'ready', position: BETHESDA });
 });

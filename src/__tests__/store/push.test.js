@@ -1,6 +1,6 @@
 import { selectPushNotice, setPushEnabled, toggleLineSubscription } from '../../store/push';
 import { selectSettings } from '../../store/settings';
-import { advanceTime, launchStore } from '../support/launchStore';
+import { flushWork, installFakeTimers, launchStore } from '../support/storeHarness';
 
 const SETTLED_MS = 60000;
 
@@ -15,16 +15,16 @@ function getOutcome(app) {
 }
 
 async function launchAndEnable(options, durationMs = 0) {
-  const app = await launchStore(options);
+  const app = await launchStore({ notificationPermission: 'undetermined', ...options });
   await app.dispatch(toggleLineSubscription('RED'));
   app.dispatch(setPushEnabled(true));
-  await advanceTime(durationMs);
+  await jest.advanceTimersByTimeAsync(durationMs);
   return app;
 }
 
 async function relaunch({ services, stop }, notificationPermission = 'granted') {
   services.appState.goToBackground();
-  await advanceTime();
+  await flushWork();
   stop();
   jest.clearAllTimers();
   const { registrations } = services.pushRelay;
@@ -36,7 +36,7 @@ async function changePermissionInSystemSettings({ services }, permission) {
   services.appState.goToBackground();
   services.notifications.setPermission(permission);
   services.appState.returnToForeground();
-  await advanceTime();
+  await flushWork();
 }
 
 const ON = { isOn: true, notice: null, relayLineIds: [['RED']] };
@@ -45,8 +45,7 @@ const UNREACHABLE = { isOn: true, notice: 'relayUnreachable', relayLineIds: [] }
 const DENIED = { ...OFF, notice: 'permissionDenied' };
 const REFUSED = { ...OFF, notice: 'relayRefused' };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 test('a fresh install has push off and makes no relay call', async () => {
   const app = await launchStore();
@@ -116,7 +115,7 @@ test.each(['slow', 'unreachable', 'refuse'])(
     const app = await launchAndEnable();
     app.services.pushRelay.setMode(mode);
     app.dispatch(setPushEnabled(false));
-    await advanceTime(10000);
+    await jest.advanceTimersByTimeAsync(10000);
     expect(getOutcome(app)).toEqual({ ...OFF, relayLineIds: [['RED']] });
 
     expect(getOutcome(await relaunch(app))).toEqual(OFF);
@@ -164,14 +163,14 @@ describe.each([
     [[true, false, true, false], OFF],
     [[true, false, true, false, true], ON],
   ])('through %j ends in the last choice', async (choices, expectedOutcome) => {
-    const app = await launchStore({ pushRelay: { mode } });
+    const app = await launchStore({ notificationPermission: 'undetermined', pushRelay: { mode } });
     await app.dispatch(toggleLineSubscription('RED'));
 
     for (const isOn of choices) {
       app.dispatch(setPushEnabled(isOn));
-      if (intervalMs > 0) await advanceTime(intervalMs);
+      if (intervalMs > 0) await jest.advanceTimersByTimeAsync(intervalMs);
     }
-    await advanceTime(SETTLED_MS);
+    await jest.advanceTimersByTimeAsync(SETTLED_MS);
 
     expect(getOutcome(app)).toEqual(expectedOutcome);
   });
@@ -182,7 +181,7 @@ test('a timed-out register does not outlive the unregister that follows it', asy
   app.services.pushRelay.setMode('ok');
 
   app.dispatch(setPushEnabled(false));
-  await advanceTime(SETTLED_MS);
+  await jest.advanceTimersByTimeAsync(SETTLED_MS);
 
   expect(getOutcome(app)).toEqual(OFF);
 });
