@@ -1,0 +1,38 @@
+import { computeDistanceMeters } from './distance';
+
+/** A smaller advantage over the next exit is not worth a mention. */
+const MIN_ADVANTAGE_METERS = 20;
+
+function rankExits(entrances, destination, stepFreeOnly) {
+  return entrances
+    .filter((entrance) => !stepFreeOnly || entrance.wheelchair === true)
+    .map((entrance) => ({ entrance, distanceMeters: computeDistanceMeters(entrance, destination) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+}
+
+/** An elevator and an escalator under one sign letter are one exit to a rider on the platform. */
+function isAlternative(entrance, bestEntrance) {
+  const hasSameSign =
+    entrance.signLetter !== null && entrance.signLetter === bestEntrance.signLetter;
+  return entrance.stationId === bestEntrance.stationId && !hasSameSign;
+}
+
+function findRunnerUp(bestExit, otherExits) {
+  const runnerUp = otherExits.find(({ entrance }) => isAlternative(entrance, bestExit.entrance));
+  if (!runnerUp) return null;
+  const extraMeters = runnerUp.distanceMeters - bestExit.distanceMeters;
+  return extraMeters >= MIN_ADVANTAGE_METERS ? { entrance: runnerUp.entrance, extraMeters } : null;
+}
+
+/**
+ * Finds the exit among `entrances` that is closest to `destination` in a straight line. A station
+ * is as near as its closest exit, since its platform can be a block or more from the street.
+ *
+ * Returns `{ status: 'found', entrance, distanceMeters, runnerUp }` or `{ status: 'none' }`.
+ * `runnerUp` is the same station's next exit as `{ entrance, extraMeters }`, or null.
+ */
+export function findBestExit({ entrances, destination, stepFreeOnly }) {
+  const [bestExit, ...otherExits] = rankExits(entrances, destination, stepFreeOnly);
+  if (!bestExit) return { status: 'none' };
+  return { status: 'found', ...bestExit, runnerUp: findRunnerUp(bestExit, otherExits) };
+}

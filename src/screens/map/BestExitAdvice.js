@@ -1,0 +1,48 @@
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { findBestExit } from '../../domain/exits';
+import { formatDistanceLabel, formatStepFreeStatus } from '../../domain/format';
+import { selectNetworkIndex } from '../../store/schedule';
+import { selectSettings } from '../../store/settings';
+import { ExitDetails } from './ExitDetails';
+
+function describeDistance({ distanceMeters, runnerUp }, units) {
+  const distance = `${formatDistanceLabel(distanceMeters, units)} from your pin`;
+  if (!runnerUp) return distance;
+  const { signLetter } = runnerUp.entrance;
+  const advantage = formatDistanceLabel(runnerUp.extraMeters, units);
+  return `${distance} · ${advantage} closer than ${signLetter ?? 'the next exit'}`;
+}
+
+/** Answers the question that the rider asked at `station` when another station is nearer. */
+function OriginExit({ station, pin }) {
+  const { units, stepFreeOnly } = useSelector(selectSettings);
+  const entrances = useSelector(selectNetworkIndex).entrancesByStationId.get(station.id);
+  const exit = findBestExit({ entrances, destination: pin, stepFreeOnly });
+  if (exit.status === 'none') return null;
+
+  const distance = formatDistanceLabel(exit.distanceMeters, units);
+  return (
+    <AppText variant="secondary" color="secondaryText">
+      {`${station.name} is farther: ${distance} from ${exit.entrance.name}.`}
+    </AppText>
+  );
+}
+
+export function BestExitAdvice({ selection: { bestExit, station, pin }, originStation }) {
+  const { units } = useSelector(selectSettings);
+  const { entrance } = bestExit;
+  return (
+    <>
+      <ExitDetails
+        station={station}
+        entrance={entrance}
+        title={`Best exit: ${entrance.name}`}
+        detail={`${describeDistance(bestExit, units)}\n${formatStepFreeStatus(entrance)}`}
+      />
+      {originStation && originStation.id !== station.id && (
+        <OriginExit station={originStation} pin={pin} />
+      )}
+    </>
+  );
+}
