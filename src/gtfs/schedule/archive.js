@@ -15,8 +15,8 @@ class DeflatePassThrough extends UnzipPassThrough {
 }
 
 /**
- * Opens a GTFS zip without inflating it. `streamText(fileName, onText)` passes a file to `onText`
- * in small pieces and awaits `yieldControl` after each.
+ * Opens a GTFS zip without inflating it. `streamFile(fileName, onBytes)` passes a file to
+ * `onBytes` in small pieces, awaits `yieldControl` after each, and verifies its size and checksum.
  */
 export async function openArchive(zipBytes, yieldControl) {
   assertSize('zipped', zipBytes.length, MAX_SCHEDULE_ZIPPED_BYTES);
@@ -26,14 +26,16 @@ export async function openArchive(zipBytes, yieldControl) {
 
   const directory = findFeedDirectory(entries);
   const slicesByPath = await collectSlices(zipBytes, yieldControl);
+  const lostEntry = entries.find((entry) => !slicesByPath.has(entry.name));
+  if (lostEntry) throw new Error(`Schedule archive is corrupt: ${lostEntry.name} has no data`);
   const findEntry = (fileName) => entries.find((entry) => entry.name === directory + fileName);
 
   return {
     hasFile: (fileName) => findEntry(fileName) !== undefined,
-    async streamText(fileName, onText) {
+    async streamFile(fileName, onBytes) {
       const entry = findEntry(fileName);
       if (!entry) throw new Error(`Schedule archive has no ${fileName}`);
-      await streamEntry(entry, slicesByPath.get(entry.name) ?? [], onText, yieldControl);
+      await streamEntry(entry, slicesByPath.get(entry.name), onBytes, yieldControl);
     },
   };
 }
@@ -95,8 +97,7 @@ async function collectSlices(zipBytes, yieldControl) {
   return slicesByPath;
 }
 
-async function streamEntry(entry, slices, onText, yieldControl) {
-  const decoder = new TextDecoder();
+async function streamEntry(entry, slices, onBytes, yieldControl) {
   let bytes;
   let byteCount = 0;
   let checksum = 0;
@@ -112,7 +113,7 @@ async function streamEntry(entry, slices, onText, yieldControl) {
     // The size limit was checked against declared sizes, which a zip bomb understates.
     if (byteCount > entry.originalSize) break;
     checksum = CRC32.buf(bytes, checksum);
-    onText(decoder.decode(bytes, { stream: true }));
+    onBytes(bytes);
     await yieldControl();
   }
   if (byteCount !== entry.originalSize) {

@@ -8,6 +8,7 @@ import { streamRows } from './table';
 const SHAPES_TABLE = {
   fileName: 'shapes.txt',
   requiredColumns: ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'],
+  isAscii: true,
 };
 // About 1 m and 300 m.
 const SIMPLIFY_TOLERANCE_DEGREES = 0.00001;

@@ -1,69 +1,42 @@
 import { getOrCreate } from './collections';
+import { normalizeTrip } from './normalizeTrip';
 
 const TRIPS_PER_SLICE = 200;
+// A few faulty trips must not block every later refresh. More of them mean a broken export.
+const MAX_FAULTY_TRIP_SHARE = 0.01;
 
 /**
  * Reduces trips to patterns. The trips of a pattern have the same line, direction, stops and
  * running times, and differ only in service and start time.
  */
-export async function buildPatterns(trips, yieldControl) {
-  const candidatesByKey = new Map();
-  const patterns = [];
+export async function buildPatterns({ trips, faults: referenceFaults }, yieldControl) {
+  const faults = [...referenceFaults];
+  const patternsByKey = new Map();
   for (let index = 0; index < trips.length; index++) {
     if (index % TRIPS_PER_SLICE === 0) await yieldControl();
-    const trip = trips[index];
-    if (trip.stops.length < 2) continue;
-    sortStopTimes(trip);
-    interpolateTimes(trip);
-
-    const key = `${trip.lineId} ${trip.directionId} ${trip.stops.length} ${getDuration(trip)}`;
-    const candidates = getOrCreate(candidatesByKey, key, () => []);
-    const noPickupIndexes = listNoPickupIndexes(trip);
-    let pattern = candidates.find((candidate) => followsPattern(trip, noPickupIndexes, candidate));
-    if (!pattern) {
-      pattern = createPattern(trip, noPickupIndexes);
-      candidates.push(pattern);
-      patterns.push(pattern);
+    try {
+      addTrip(patternsByKey, trips[index]);
+    } catch (error) {
+      faults.push(`stop_times.txt: ${error.message}`);
     }
-    addStartTimes(pattern, trip);
   }
-  return patterns;
+  if (faults.length > trips.length * MAX_FAULTY_TRIP_SHARE) {
+    throw new Error(`${faults[0]} (faulty trips: ${faults.length})`);
+  }
+  return [...patternsByKey.values()].flat();
 }
 
-function sortStopTimes(trip) {
-  const { sequences, stops, seconds } = trip;
-  let sortedCount = 1;
-  while (sequences[sortedCount] > sequences[sortedCount - 1]) sortedCount++;
-  if (sortedCount === sequences.length) return;
-
-  const order = sequences
-    .map((_, index) => index)
-    .sort((left, right) => sequences[left] - sequences[right])
-    .filter((index, rank, sorted) => !repeatsStopTime(trip, index, sorted[rank - 1]));
-  trip.sequences = order.map((index) => sequences[index]);
-  trip.stops = order.map((index) => stops[index]);
-  trip.seconds = order.map((index) => seconds[index]);
-}
-
-function repeatsStopTime({ id, sequences, stops, seconds }, index, previousIndex) {
-  if (sequences[index] !== sequences[previousIndex]) return false;
-  if (stops[index] === stops[previousIndex] && seconds[index] === seconds[previousIndex]) {
-    return true;
+function addTrip(patternsByKey, trip) {
+  normalizeTrip(trip);
+  const key = `${trip.lineId} ${trip.directionId} ${trip.stops.length} ${getDuration(trip)}`;
+  const candidates = getOrCreate(patternsByKey, key, () => []);
+  const noPickupIndexes = listNoPickupIndexes(trip);
+  let pattern = candidates.find((candidate) => followsPattern(trip, noPickupIndexes, candidate));
+  if (!pattern) {
+    pattern = createPattern(trip, noPickupIndexes);
+    candidates.push(pattern);
   }
-  throw new Error(`stop_times.txt: trip "${id}" has stop_sequence ${sequences[index]} twice`);
-}
-
-// GTFS lets stops between timepoints omit their times.
-function interpolateTimes({ id, seconds }) {
-  for (let index = seconds.indexOf(null); index !== -1; index = seconds.indexOf(null, index)) {
-    let nextIndex = index + 1;
-    while (seconds[nextIndex] === null) nextIndex++;
-    if (index === 0 || nextIndex === seconds.length) {
-      throw new Error(`stop_times.txt: trip "${id}" has no time at its first or last stop`);
-    }
-    const stepSeconds = (seconds[nextIndex] - seconds[index - 1]) / (nextIndex - index + 1);
-    seconds[index] = Math.round(seconds[index - 1] + stepSeconds);
-  }
+  addStartTimes(pattern, trip);
 }
 
 function getDuration({ seconds }) {
@@ -88,10 +61,10 @@ function followsPattern({ stops, seconds }, noPickupIndexes, pattern) {
 function createPattern({ id, lineId, directionId, shapeId, stops, seconds }, noPickupIndexes) {
   const nonPlatform = stops.find((stop) => stop.type !== 'platform');
   if (nonPlatform) {
-    throw new Error(`stop_times.txt: stop_id "${nonPlatform.id}" is not a platform`);
+    throw new Error(`stop_id "${nonPlatform.id}" is not a platform in stops.txt`);
   }
   if (seconds.some((value, index) => value < seconds[index - 1])) {
-    throw new Error(`stop_times.txt: the times of trip "${id}" run backwards`);
+    throw new Error(`the times of trip "${id}" run backwards`);
   }
   return {
     lineId,

@@ -1,20 +1,28 @@
+import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
 
 const CSV_FORMAT = { delimiter: ',', newline: '\n' };
 const MAX_ROW_LENGTH = 64 * 1024;
+const LATIN1_BYTE_ORDER_MARK = /^\xef\xbb\xbf/;
 
 /**
  * Streams a CSV file to `onRows(rows, columns)`. A row is an array of untrimmed strings, possibly
  * blank or short, and `columns` maps a column name to its index. Text that `shouldParse` rejects is
  * skipped. Errors from `onRows` are prefixed with `fileName`.
+ *
+ * `isAscii` is for the large files, of which only ids and numbers are read: on Hermes, decoding
+ * them as Latin-1 takes under half the time of UTF-8.
  */
-export async function streamRows(archive, { fileName, requiredColumns, shouldParse }, onRows) {
+export async function streamRows(archive, table, onRows) {
+  const { fileName, requiredColumns, shouldParse, isAscii } = table;
+  const decoder = new TextDecoder();
   let columns = null;
   let pendingText = '';
 
   function parseLines(text) {
     if (columns && shouldParse && !shouldParse(text)) return;
-    const { data: rows, errors } = Papa.parse(text, CSV_FORMAT);
+    const csvText = columns ? text : text.replace(LATIN1_BYTE_ORDER_MARK, '');
+    const { data: rows, errors } = Papa.parse(csvText, CSV_FORMAT);
     if (errors.length > 0) {
       throw new Error(`${errors[0].message} in row "${String(rows[errors[0].row]).slice(0, 80)}"`);
     }
@@ -41,9 +49,12 @@ export async function streamRows(archive, { fileName, requiredColumns, shouldPar
     pendingText = pendingText.slice(rowsEnd);
   }
 
-  await archive.streamText(fileName, appendText);
+  await archive.streamFile(fileName, (bytes) =>
+    appendText(isAscii ? strFromU8(bytes, true) : decoder.decode(bytes, { stream: true })),
+  );
   appendText('\n');
   if (pendingText !== '') throw new Error(`${fileName}: a quoted field is not closed`);
+  if (!columns) throw new Error(`${fileName}: the header row is missing`);
 }
 
 /** Streams the rows of a small file to `onRecord` as objects of trimmed strings, '' if absent. */

@@ -9,30 +9,44 @@ const TRIPS_TABLE = {
 const STOP_TIMES_TABLE = {
   fileName: 'stop_times.txt',
   requiredColumns: ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'],
+  isAscii: true,
 };
 const FREQUENCIES_TABLE = {
   fileName: 'frequencies.txt',
   requiredColumns: ['trip_id', 'start_time', 'end_time', 'headway_secs'],
 };
 const DIRECTION_IDS = { 0: 0, 1: 1 };
-const NO_PICKUP = '1';
+const NO_PICKUP = 1;
 const MIN_HEADWAY_SECONDS = 30;
 
 /**
- * Returns the rail trips, each with its stop times in file order as the parallel arrays
- * `sequences`, `stops` and `seconds` (null where the feed gives no time).
+ * Returns the rail `trips`, each with its stop times in file order as the parallel arrays
+ * `sequences`, `stops` and `seconds` (null where the feed gives no time), and `faults`, one message
+ * for each trip that refers to nothing.
  */
 export async function readTrips(archive, { lines, routeIds, stopsById }) {
   const lineIds = new Set(lines.map((line) => line.id));
-  // Trips of other routes map to null: their stop times are skipped, not refused.
+  // Trips that are skipped, such as shuttle buses, map to null.
   const tripsById = new Map();
+  const faults = [];
+
+  function findTrip(fileName, idText = '') {
+    const tripId = idText.trim();
+    if (!tripsById.has(tripId)) {
+      faults.push(`${fileName}: unknown trip_id "${tripId}"`);
+      tripsById.set(tripId, null);
+    }
+    return tripsById.get(tripId);
+  }
+
   await streamRecords(archive, TRIPS_TABLE, (record) => {
-    if (!routeIds.has(record.route_id)) throw new Error(`unknown route_id "${record.route_id}"`);
-    tripsById.set(record.trip_id, lineIds.has(record.route_id) ? createTrip(record) : null);
+    const routeId = record.route_id;
+    if (!routeIds.has(routeId)) faults.push(`trips.txt: unknown route_id "${routeId}"`);
+    tripsById.set(record.trip_id, lineIds.has(routeId) ? createTrip(record) : null);
   });
-  await readStopTimes(archive, tripsById, stopsById);
-  if (archive.hasFile(FREQUENCIES_TABLE.fileName)) await readFrequencies(archive, tripsById);
-  return [...tripsById.values()].filter((trip) => trip !== null);
+  await readStopTimes(archive, findTrip, stopsById);
+  if (archive.hasFile(FREQUENCIES_TABLE.fileName)) await readFrequencies(archive, findTrip);
+  return { trips: [...tripsById.values()].filter((trip) => trip !== null), faults };
 }
 
 function createTrip(record) {
@@ -51,8 +65,9 @@ function createTrip(record) {
 }
 
 // The import's hot path, at 345,000 rows: values are trimmed and parsed only on a cache miss.
-function readStopTimes(archive, tripsById, stopsById) {
+function readStopTimes(archive, findTrip, stopsById) {
   const secondsByText = new Map();
+  const findStop = (idText = '') => stopsById.get(idText.trim()) ?? { id: idText, type: 'unknown' };
 
   function readSeconds(text = '') {
     let seconds = secondsByText.get(text);
@@ -74,22 +89,26 @@ function readStopTimes(archive, tripsById, stopsById) {
       if (row[tripColumn] !== tripId) {
         if (isBlankRow(row)) continue;
         tripId = row[tripColumn];
-        trip = getReferenced(tripsById, 'trip_id', tripId);
+        trip = findTrip(STOP_TIMES_TABLE.fileName, tripId);
       }
       if (trip === null) continue;
       const stopId = row[stopColumn];
-      const sequence = parseNumber('stop_sequence', row[sequenceColumn]);
-      trip.sequences.push(sequence);
-      trip.stops.push(stopsById.get(stopId) ?? getReferenced(stopsById, 'stop_id', stopId));
-      trip.seconds.push(readSeconds(row[departureColumn]) ?? readSeconds(row[arrivalColumn]));
-      if (row[pickupColumn] === NO_PICKUP) (trip.noPickupSequences ??= []).push(sequence);
+      const sequenceText = row[sequenceColumn];
+      // Assignment by index and unary plus avoid the native calls of push and Number.
+      const callIndex = trip.stops.length;
+      const sequence = +sequenceText || parseNumber('stop_sequence', sequenceText);
+      trip.sequences[callIndex] = sequence;
+      trip.stops[callIndex] = stopsById.get(stopId) ?? findStop(stopId);
+      trip.seconds[callIndex] =
+        readSeconds(row[departureColumn]) ?? readSeconds(row[arrivalColumn]);
+      if (+row[pickupColumn] === NO_PICKUP) (trip.noPickupSequences ??= []).push(sequence);
     }
   });
 }
 
-function readFrequencies(archive, tripsById) {
+function readFrequencies(archive, findTrip) {
   return streamRecords(archive, FREQUENCIES_TABLE, (record) => {
-    const trip = getReferenced(tripsById, 'trip_id', record.trip_id);
+    const trip = findTrip(FREQUENCIES_TABLE.fileName, record.trip_id);
     if (trip === null) return;
     const headwaySeconds = parseNumber('headway_secs', record.headway_secs);
     if (headwaySeconds < MIN_HEADWAY_SECONDS) {
@@ -101,10 +120,4 @@ function readFrequencies(archive, tripsById) {
       headwaySeconds,
     });
   });
-}
-
-function getReferenced(recordsById, columnName, id = '') {
-  const record = recordsById.get(id.trim());
-  if (record === undefined) throw new Error(`unknown ${columnName} "${id}"`);
-  return record;
 }
