@@ -31,7 +31,8 @@ export async function openArchive(zipBytes, yieldControl) {
   const findEntry = (fileName) => entries.find((entry) => entry.name === directory + fileName);
 
   return {
-    hasFile: (fileName) => findEntry(fileName) !== undefined,
+    // Some exports write an optional file that has no rows as zero bytes.
+    hasFile: (fileName) => findEntry(fileName)?.originalSize > 0,
     async streamFile(fileName, onBytes) {
       const entry = findEntry(fileName);
       if (!entry) throw new Error(`Schedule archive has no ${fileName}`);

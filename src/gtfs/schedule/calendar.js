@@ -1,5 +1,5 @@
 import { getOrCreate } from './collections';
-import { parseChoice, parseDate } from './fields';
+import { parseChoice, parseDate, parseFlag } from './fields';
 import { streamRecords } from './table';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
@@ -16,7 +16,6 @@ const FEED_INFO_TABLE = {
   requiredColumns: [],
   optionalColumns: ['feed_start_date'],
 };
-const FLAGS = { 0: false, 1: true };
 const EXCEPTION_LISTS = { 1: 'addedDates', 2: 'removedDates' };
 
 /** Returns each service's `{ weekly, addedDates, removedDates }` by id. */
@@ -30,7 +29,7 @@ export async function readCalendars(archive) {
       getCalendar(record.service_id).weekly = {
         startDate: parseDate(record.start_date),
         endDate: parseDate(record.end_date),
-        runsByWeekday: WEEKDAYS.map((weekday) => parseChoice(weekday, record[weekday], FLAGS)),
+        runsByWeekday: WEEKDAYS.map((weekday) => parseFlag(weekday, record[weekday])),
       };
     });
   }

@@ -1,5 +1,6 @@
 const TIME_PATTERN = /^(\d{1,2}):([0-5]\d):([0-5]\d)$/;
 const DATE_PATTERN = /^(\d{4})(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])$/;
+const FLAGS = { 0: false, 1: true };
 const COORDINATE_LIMITS = { lat: 90, lon: 180 };
 
 /** Returns the seconds since the start of the service day. Hours can exceed 24. */
@@ -37,10 +38,13 @@ export function roundCoordinate(degrees) {
   return Math.round(degrees * 1e6) / 1e6;
 }
 
-/** Returns the value that `choices` has for the text of an enumerated column. */
+/** Returns the value that `choices` has for an enumerated column. Some exports write 1 as "1.0". */
 export function parseChoice(columnName, text, choices) {
-  if (!Object.keys(choices).includes(text)) {
-    throw new Error(`${columnName} "${text}" is not a valid value`);
-  }
-  return choices[text];
+  const value = choices[text === '' ? text : Number(text)];
+  if (value === undefined) throw new Error(`${columnName} "${text}" is not a valid value`);
+  return value;
+}
+
+export function parseFlag(columnName, text) {
+  return parseChoice(columnName, text, FLAGS);
 }

@@ -1,5 +1,5 @@
 import { getOrCreate } from './collections';
-import { parseNumber } from './fields';
+import { parseFlag, parseNumber } from './fields';
 import { streamRecords } from './table';
 
 const PATHWAYS_TABLE = {
@@ -7,8 +7,8 @@ const PATHWAYS_TABLE = {
   requiredColumns: ['from_stop_id', 'to_stop_id', 'pathway_mode', 'is_bidirectional'],
   optionalColumns: ['traversal_time', 'length'],
 };
-const STAIRS_MODE = '2';
-const ESCALATOR_MODE = '4';
+const STAIRS_MODE = 2;
+const ESCALATOR_MODE = 4;
 const INDOOR_METERS_PER_SECOND = 1;
 
 /** Returns the pathways that leave each stop, by stop id. */
@@ -19,12 +19,15 @@ export async function readPathways(archive, stopsById) {
 
   if (archive.hasFile(PATHWAYS_TABLE.fileName)) {
     await streamRecords(archive, PATHWAYS_TABLE, (record) => {
-      const { from_stop_id: fromId, to_stop_id: toId, pathway_mode: mode } = record;
+      const { from_stop_id: fromId, to_stop_id: toId } = record;
       const seconds = getTraversalSeconds(record);
       if (seconds === null) return;
+      const mode = parseNumber('pathway_mode', record.pathway_mode);
       const isStepFree = mode !== STAIRS_MODE && mode !== ESCALATOR_MODE;
       addEdge(fromId, toId, seconds, isStepFree);
-      if (record.is_bidirectional === '1') addEdge(toId, fromId, seconds, isStepFree);
+      if (parseFlag('is_bidirectional', record.is_bidirectional)) {
+        addEdge(toId, fromId, seconds, isStepFree);
+      }
     });
   }
   for (const stop of stopsById.values()) {

@@ -36,6 +36,7 @@ function addTrip(patternsByKey, trip) {
     pattern = createPattern(trip, noPickupIndexes);
     candidates.push(pattern);
   }
+  pattern.shapeId ||= trip.shapeId;
   addStartTimes(pattern, trip);
 }
 

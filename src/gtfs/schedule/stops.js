@@ -14,10 +14,7 @@ const LOCATION_TYPES = {
   3: 'node',
   4: 'boardingArea',
 };
-const WHEELCHAIR_ACCESS = new Map([
-  ['1', true],
-  ['2', false],
-]);
+const WHEELCHAIR_ACCESS = { 1: true, 2: false };
 
 /** Returns the stops by id. A platform's `station` is its parent, or itself if it has none. */
 export async function readStops(archive) {
@@ -34,7 +31,7 @@ export async function readStops(archive) {
       parentId: record.parent_station,
       lat: hasPosition ? parseCoordinate('lat', record.stop_lat) : null,
       lon: hasPosition ? parseCoordinate('lon', record.stop_lon) : null,
-      wheelchair: WHEELCHAIR_ACCESS.get(record.wheelchair_boarding) ?? null,
+      wheelchair: WHEELCHAIR_ACCESS[Number(record.wheelchair_boarding)] ?? null,
     });
   });
   for (const stop of stopsById.values()) {

@@ -37,6 +37,7 @@ test.each([
     'an extra column with quoted commas, quotes and newlines',
     transformRows((rows) => rows.map((row) => ['"é, ""b""\nc"', ...row])),
   ],
+  ['whole numbers with a decimal point', transformFields((field) => field.replace(/^\d$/, '$&.0'))],
   ['single-digit hours', (text) => text.replace(/\b0(\d:\d\d:)/g, '$1')],
 ])('a schedule with %s imports the same', async (_, transformText) => {
   expect(await importSchedule(buildScheduleArchive({ transformText }))).toEqual(
@@ -48,6 +49,10 @@ test.each([
   ['a nested directory', { directory: 'export/gtfs/' }],
   ['stored entries', { level: 0 }],
   ['macOS resource forks', { files: { '__MACOSX/._stops.txt': 'binary' } }],
+  [
+    'an empty optional file',
+    { files: { 'calendar.txt': '' }, transformText: (text) => text.trim() },
+  ],
   ['unsorted stops', { files: { 'stops.txt': reverseDataRows } }],
   ['unsorted stop times', { files: { 'stop_times.txt': reverseDataRows } }],
   ['repeated stop times', { files: { 'stop_times.txt': repeatDataRows } }],
