@@ -20,6 +20,8 @@ function getLaunchOptions() {
       '--disable-sync',
       '--disable-quic',
       '--no-first-run',
+      // The map needs WebGL, and the default software renderer logs warnings.
+      '--use-angle=swiftshader',
     ],
   };
 }

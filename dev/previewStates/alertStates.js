@@ -33,6 +33,6 @@ export const ALERT_STATES = {
   'alerts-unchecked': {
     feedModes: FEEDS_DOWN,
     steps: openAlerts,
-    expectedText: "Couldn't check for alerts",
+    expectedText: 'Couldn’t check for alerts',
   },
 };

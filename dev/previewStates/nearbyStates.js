@@ -25,7 +25,7 @@ export const NEARBY_STATES = {
   },
   'nearby-location-failed': {
     services: { location: { mode: 'failed' } },
-    expectedText: "Couldn't find your location",
+    expectedText: 'Couldn’t find your location',
   },
   'nearby-offline': {
     feedModes: FEEDS_DOWN,

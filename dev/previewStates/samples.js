@@ -33,7 +33,7 @@ export const SINGLE_TRACKING_ALERT = buildAlert({
 
 export const WEEKEND_ALERT = buildAlert({
   id: 'weekend',
-  header: 'Station closed',
+  header: 'Weekend work',
   lineIds: ['BLUE'],
   stopIds: ['STN_C06'],
   description:

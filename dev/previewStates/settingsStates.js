@@ -25,6 +25,6 @@ export const SETTINGS_STATES = {
   'settings-relay-refused': buildSettingsState({
     services: { pushRelay: { mode: 'refuse' } },
     controlNames: ['Push alerts'],
-    expectedText: "couldn't be turned on",
+    expectedText: 'couldn’t be turned on',
   }),
 };

@@ -41,7 +41,7 @@ export const STATION_STATES = {
   }),
   'station-several-alerts': buildStationState(METRO_CENTER, {
     feed: { alerts: [DELAY_ALERT, SINGLE_TRACKING_ALERT] },
-    expectedText: '1 more alert',
+    expectedText: '+1 more alert',
   }),
   'station-leave-time': buildStationState(FOGGY_BOTTOM, {
     location: NEAR_FOGGY_BOTTOM,

@@ -3,7 +3,7 @@ import { TYPE_SCALE } from '../config/theme';
 import { usePalette } from '../hooks/usePalette';
 
 // Titles are already large, and a single long word has to fit a 320 pt screen.
-const MAX_FONT_SCALES = { screenTitle: 1.3, minutes: 1.5, cardTitle: 1.6 };
+const MAX_FONT_SCALES = { screenTitle: 1.3, longTitle: 1.3, minutes: 1.5, cardTitle: 1.6 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of the type scale, and `color` a key of the palette. */

@@ -5,15 +5,19 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
-  primary: { background: 'accent', text: 'onAccent' },
-  secondary: { background: 'accentTint', text: 'accent' },
+  primary: { background: 'accent', border: 'accent', text: 'onAccent' },
+  secondary: { background: 'accentTint', border: 'accentOutline', text: 'accent' },
 };
 
 export function Button({ label, variant = 'primary', style, ...touchableProps }) {
   const colors = VARIANT_COLORS[variant];
-  const backgroundColor = usePalette()[colors.background];
+  const palette = usePalette();
+  const colorStyle = {
+    backgroundColor: palette[colors.background],
+    borderColor: palette[colors.border],
+  };
   return (
-    <Touchable style={[styles.button, { backgroundColor }, style]} {...touchableProps}>
+    <Touchable style={[styles.button, colorStyle, style]} {...touchableProps}>
       <AppText variant="rowTitle" color={colors.text} style={styles.label}>
         {label}
       </AppText>
@@ -27,6 +31,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: SPACE.xl,
     paddingVertical: SPACE.sm,
+    borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
   label: { textAlign: 'center' },

@@ -12,7 +12,15 @@ const TONE_COLORS = {
 };
 
 /** A tinted banner, which with `onPress` is a button. `lineCount` truncates title and detail. */
-export function NoticeBar({ icon: Icon, title, detail, lineCount, tone = 'neutral', onPress }) {
+export function NoticeBar({
+  icon: Icon,
+  title,
+  detail,
+  footnote,
+  lineCount,
+  tone = 'neutral',
+  onPress,
+}) {
   const palette = usePalette();
   const colors = TONE_COLORS[tone];
   const style = [styles.bar, { backgroundColor: palette[colors.background] }];
@@ -26,6 +34,11 @@ export function NoticeBar({ icon: Icon, title, detail, lineCount, tone = 'neutra
         {detail ? (
           <AppText variant="secondary" color={colors.detail} numberOfLines={lineCount}>
             {detail}
+          </AppText>
+        ) : null}
+        {footnote ? (
+          <AppText variant="label" color={colors.title} style={styles.footnote}>
+            {footnote}
           </AppText>
         ) : null}
       </View>
@@ -58,4 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.medium,
   },
   text: { flex: 1 },
+  footnote: { paddingTop: SPACE.xs },
 });

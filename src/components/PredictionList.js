@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../config/theme';
 import { AppText } from './AppText';
 import { PredictionRow } from './PredictionRow';
-import { SkeletonRows } from './SkeletonRows';
+import { TrainRowsSkeleton } from './Skeleton';
 
 export const ARRIVAL_STATUS_MESSAGES = {
   empty: 'No predictions right now',
@@ -11,7 +11,7 @@ export const ARRIVAL_STATUS_MESSAGES = {
 
 /** The trains of a summary card, for each status of `getStationArrivals`. */
 export function PredictionList({ status, predictions, linesById }) {
-  if (status === 'loading') return <SkeletonRows rowCount={2} />;
+  if (status === 'loading') return <TrainRowsSkeleton rowCount={2} />;
   if (predictions.length === 0) {
     return (
       <AppText color="secondaryText" style={styles.message}>

@@ -26,7 +26,7 @@ function RemoveBackdrop() {
  * Calls `onRemove` after a swipe to the left. `children` is a function that receives a wrapper
  * for press handlers, because a swipe with a mouse or trackpad also ends in a press.
  */
-export function SwipeToRemove({ onRemove, testID, children }) {
+export function SwipeToRemove({ onRemove, children }) {
   const isSwipingRef = useRef(false);
 
   function ignoreDuringSwipe(handlePress) {
@@ -37,7 +37,6 @@ export function SwipeToRemove({ onRemove, testID, children }) {
 
   return (
     <Swipeable
-      testID={testID}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
       renderRightActions={() => <RemoveBackdrop />}

@@ -13,6 +13,7 @@ export function SwitchRow({ title, detail, value, onChange }) {
         onValueChange={onChange}
         trackColor={{ false: palette.switchTrack, true: palette.switchActiveTrack }}
         thumbColor={palette.switchThumb}
+        activeThumbColor={palette.switchThumb}
       />
     </Row>
   );

@@ -1,7 +1,7 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { MOTION_MS } from '../config/theme';
+import { playHaptic } from './haptics';
 
 const PRESSED_SCALE = 0.975;
 const PRESSED_OPACITY = 0.8;
@@ -13,7 +13,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 export function Touchable({
   onPress,
   disabled = false,
-  hapticStyle = ImpactFeedbackStyle.Light,
+  hapticStrength = 'light',
   style,
   ...pressableProps
 }) {
@@ -28,7 +28,7 @@ export function Touchable({
   });
 
   function handlePress() {
-    impactAsync(hapticStyle);
+    playHaptic(hapticStrength);
     onPress();
   }
 

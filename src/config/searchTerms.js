@@ -11,7 +11,7 @@ export const ABBREVIATIONS = new Map([
   ['u', 'university'],
 ]);
 
-/** Airport codes, former names and landmarks, keyed by a phrase of the station's name. */
+/** Airport codes, former names and landmarks, keyed by whole words of the station's name. */
 export const STATION_ALIASES = [
   ['national airport', 'dca reagan'],
   ['dulles', 'iad'],

@@ -9,6 +9,7 @@ const LIGHT_PALETTE = {
   outline: '#DFE1E6',
   accent: '#005EA8',
   accentTint: '#E6F4FF',
+  accentOutline: '#B5D6F0',
   onAccent: '#FFFFFF',
   inverseAccent: '#8FD2FF',
   warning: '#8A4B00',
@@ -39,6 +40,7 @@ const DARK_PALETTE = {
   outline: '#34435A',
   accent: '#6CC4FF',
   accentTint: '#102C47',
+  accentOutline: '#1F4A70',
   onAccent: '#0C121C',
   inverseAccent: '#005EA8',
   warning: '#FFC266',
@@ -72,6 +74,7 @@ export const FONTS = {
 
 export const TYPE_SCALE = {
   screenTitle: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.5 },
+  longTitle: { fontFamily: FONTS.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.3 },
   minutes: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34 },
   cardTitle: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 26 },
   rowTitle: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22 },

@@ -70,7 +70,8 @@ export function formatPeriod({ startMs, endMs }, nowMs, clockFormat) {
   if (startMs === null) return `Until ${formatDayAndTime(endMs, nowMs, clockFormat)}`;
   const start = formatDayAndTime(startMs, nowMs, clockFormat);
   if (endMs === null) return `${startMs > nowMs ? 'From' : 'Since'} ${start}`;
-  return `${start} to ${formatDayAndTime(endMs, startMs, clockFormat)}`;
+  // No-break spaces make a long period wrap between its two ends.
+  return `${start} to ${formatDayAndTime(endMs, startMs, clockFormat).replaceAll(' ', '\u00a0')}`;
 }
 
 export function formatAge(ageMs) {

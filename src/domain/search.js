@@ -14,9 +14,9 @@ export function buildSearchIndex(stations) {
     const nameWords = splitWords(station.name);
     const phrase = nameWords.join(' ');
     const fullWords = nameWords.flatMap((word) => ABBREVIATIONS.get(word) ?? []);
-    const aliasWords = STATION_ALIASES.filter(([key]) => phrase.includes(key)).flatMap(
-      ([, aliases]) => aliases.split(' '),
-    );
+    const aliasWords = STATION_ALIASES.filter(([key]) =>
+      ` ${phrase} `.includes(` ${key} `),
+    ).flatMap(([, aliases]) => aliases.split(' '));
     const words = [...nameWords, ...fullWords, ...aliasWords];
     return { station, phrase, joinedName: nameWords.join(''), words };
   });
@@ -40,15 +40,4 @@ export function searchStations(searchIndex, { query, lineId }) {
     .filter((entry) => lineId === null || entry.station.lineIds.includes(lineId))
     .filter(matchesQuery)
     .map((entry) => entry.station);
-}
-
-/** Groups alphabetically sorted stations by the first letter of their names. */
-export function groupByInitial(stations) {
-  const groups = [];
-  for (const station of stations) {
-    const initial = station.name.normalize('NFD')[0].toUpperCase();
-    if (groups.at(-1)?.initial !== initial) groups.push({ initial, stations: [] });
-    groups.at(-1).stations.push(station);
-  }
-  return groups;
 }

@@ -21,7 +21,10 @@ function TabButton({ options, isSelected, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={[styles.pill, isSelected && { backgroundColor: palette.accentTint }]}>
+      <View
+        collapsable={false}
+        style={[styles.pill, isSelected && { backgroundColor: palette.accentTint }]}
+      >
         <Icon size={22} color={palette[color]} />
         {badgeCount > 0 && (
           <View

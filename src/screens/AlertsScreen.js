@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { Section } from '../components/Section';
 import { useAlertList } from '../hooks/useAlertList';
@@ -10,11 +11,16 @@ import { FeedAge } from './shared/FeedAge';
 import { listStyles } from './shared/listStyles';
 import { TabLayout } from './shared/TabLayout';
 
-export function AlertsScreen({ route }) {
+export function AlertsScreen({ navigation, route }) {
   const { status, active, upcoming } = useAlertList();
   const scrollRef = useTabScrollRef();
   const refreshProps = usePullToRefresh();
   const focus = route.params?.focus;
+
+  useEffect(
+    () => navigation.addListener('blur', () => navigation.setParams({ focus: undefined })),
+    [navigation],
+  );
 
   function isFocused(alert) {
     return alert.ids.includes(focus?.alertId);

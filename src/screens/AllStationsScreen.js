@@ -6,17 +6,21 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/SearchField';
+import { Section } from '../components/Section';
 import { SPACE } from '../config/theme';
 import { formatCount } from '../domain/format';
-import { buildSearchIndex, groupByInitial, searchStations } from '../domain/search';
+import { buildSearchIndex, searchStations } from '../domain/search';
 import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { selectNetworkIndex } from '../store/schedule';
-import { listStyles } from './shared/listStyles';
 import { TabLayout } from './shared/TabLayout';
 import { LineFilter } from './stations/LineFilter';
-import { StationGroup } from './stations/StationGroup';
+import { StationRow } from './stations/StationRow';
 
 const NO_FILTER = { query: '', lineId: null };
+
+function getInitial(station) {
+  return station?.name[0];
+}
 
 export function AllStationsScreen() {
   const { stations, lines, linesById } = useSelector(selectNetworkIndex);
@@ -25,10 +29,26 @@ export function AllStationsScreen() {
   const searchIndex = useMemo(() => buildSearchIndex(stations), [stations]);
   const matches = searchStations(searchIndex, filter);
   const lineName = linesById.get(filter.lineId)?.name;
+  const isGroupedByInitial = matches.length === stations.length;
 
   function changeFilter(changes) {
     setFilter({ ...filter, ...changes });
     listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function isCardEdge(station, neighbor) {
+    return isGroupedByInitial ? getInitial(station) !== getInitial(neighbor) : !neighbor;
+  }
+
+  function renderStation({ item: station, index }) {
+    const isFirst = isCardEdge(station, matches[index - 1]);
+    const isLast = isCardEdge(station, matches[index + 1]);
+    const row = <StationRow station={station} isFirst={isFirst} isLast={isLast} />;
+    return (
+      <View style={isLast && styles.cardEnd}>
+        {isGroupedByInitial && isFirst ? <Section title={getInitial(station)}>{row}</Section> : row}
+      </View>
+    );
   }
 
   const subtitle = (
@@ -53,28 +73,30 @@ export function AllStationsScreen() {
       />
       <FlatList
         ref={listRef}
-        data={groupByInitial(matches)}
-        keyExtractor={(group) => group.initial}
-        renderItem={({ item }) => <StationGroup initial={item.initial} stations={item.stations} />}
-        initialNumToRender={4}
+        data={matches}
+        keyExtractor={(station) => station.id}
+        renderItem={renderStation}
+        initialNumToRender={14}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[listStyles.content, styles.list]}
+        contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <View>
-            <EmptyState
-              icon={SearchX}
-              title="No matching stations"
-              message={lineName ? 'Check the spelling, or try all lines.' : 'Check the spelling.'}
-            >
-              <Button
-                variant="secondary"
-                label="Show all stations"
-                onPress={() => changeFilter(NO_FILTER)}
-              />
-            </EmptyState>
-          </View>
+          <EmptyState
+            icon={SearchX}
+            title="No matching stations"
+            message={
+              lineName
+                ? 'Check the spelling, or try all lines.'
+                : 'Check the spelling, or try part of the name.'
+            }
+          >
+            <Button
+              variant="secondary"
+              label="Show all stations"
+              onPress={() => changeFilter(NO_FILTER)}
+            />
+          </EmptyState>
         }
       />
     </TabLayout>
@@ -83,5 +105,6 @@ export function AllStationsScreen() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
-  list: { paddingTop: 0, gap: SPACE.sm },
+  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  cardEnd: { paddingBottom: SPACE.sm },
 });

@@ -13,7 +13,7 @@ export function ErrorScreen({ resetErrorBoundary }) {
         <EmptyState
           icon={CircleAlert}
           title="Something went wrong"
-          message="Railcue couldn't show this screen. Your favorites and settings are safe."
+          message="Railcue couldn’t show this screen. Your favorites and settings are safe."
         >
           <Button label="Try again" onPress={resetErrorBoundary} />
         </EmptyState>

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
-import { SkeletonRows } from '../components/SkeletonRows';
+import { TrainRowsSkeleton } from '../components/Skeleton';
 import { getTrain } from '../domain/train';
 import { useLiveValue } from '../hooks/useLiveValue';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -30,7 +30,7 @@ export function TrainScreen({ route, navigation }) {
       <OfflineNotice />
       {train.status === 'loading' && (
         <Card>
-          <SkeletonRows isLarge rowCount={3} />
+          <TrainRowsSkeleton isLarge rowCount={3} />
         </Card>
       )}
       {train.status === 'unavailable' && <UnavailableCard />}

@@ -54,3 +54,8 @@ export function openTab(title) {
 export function queryHeading(name) {
   return screen.queryByRole('heading', { name });
 }
+
+/** Returns the accessible names of the visible buttons that match `name`, in screen order. */
+export function getButtonLabels(name) {
+  return screen.queryAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);
+}

@@ -1,12 +1,12 @@
 const resolveWorklets = require('react-native-worklets/jest/resolver');
 
-// Gesture Handler's precompiled build has no worklets; Metro reads its source, and so must Jest.
-function selectPackageEntry(manifest) {
-  if (manifest.name === 'react-native-gesture-handler') {
-    return { ...manifest, main: manifest['react-native'] };
-  }
-  return manifest;
+function selectSourceEntry(manifest) {
+  return { ...manifest, main: manifest['react-native'] ?? manifest.main };
 }
 
-module.exports = (request, options) =>
-  resolveWorklets(request, { ...options, packageFilter: selectPackageEntry });
+// Gesture Handler's precompiled build has no worklets; Metro reads its source, and so must Jest.
+module.exports = (request, options) => {
+  const isGestureHandler = request.startsWith('react-native-gesture-handler');
+  const packageFilter = isGestureHandler ? selectSourceEntry : options.packageFilter;
+  return resolveWorklets(request, { ...options, packageFilter });
+};

@@ -43,6 +43,7 @@ export function AlertCard({ alert, isUpcoming = false, focus, onReveal }) {
   }, [focus, isMeasured]);
 
   const lineCount = isExpanded ? undefined : COLLAPSED_LINE_COUNT;
+  const hasDescription = alert.description !== '' && alert.description !== alert.header;
   const stationNames = alert.stationIds.map((id) => networkIndex.stationsById.get(id).name);
 
   return (
@@ -61,7 +62,7 @@ export function AlertCard({ alert, isUpcoming = false, focus, onReveal }) {
         <AppText variant="cardTitle" numberOfLines={lineCount}>
           {getAlertTitle(alert, networkIndex)}
         </AppText>
-        {alert.description !== '' && (
+        {hasDescription && (
           <AppText color={isExpanded ? 'text' : 'secondaryText'} numberOfLines={lineCount}>
             {alert.description}
           </AppText>

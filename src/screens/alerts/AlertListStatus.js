@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeBar } from '../../components/NoticeBar';
-import { SkeletonCard } from '../../components/SkeletonCard';
+import { AlertCardSkeleton } from '../../components/Skeleton';
 import { selectSettings } from '../../store/settings';
 
-const UNCHECKED_TITLE = "Couldn't check for alerts";
+const UNCHECKED_TITLE = 'Couldn’t check for alerts';
 const NO_ALERTS_TITLE = 'No reported disruptions.';
 
 function NoAlerts() {
@@ -36,8 +36,8 @@ export function AlertListStatus({ status, activeCount, upcomingCount, hasFocusEn
   if (status === 'loading') {
     return (
       <>
-        <SkeletonCard />
-        <SkeletonCard />
+        <AlertCardSkeleton />
+        <AlertCardSkeleton />
       </>
     );
   }
@@ -46,7 +46,7 @@ export function AlertListStatus({ status, activeCount, upcomingCount, hasFocusEn
       <EmptyState
         icon={CloudOff}
         title={UNCHECKED_TITLE}
-        message="There may be disruptions that we can't see. We'll keep trying."
+        message="There may be disruptions that we can’t see. We’ll keep trying."
       >
         <Button label="Try again" onPress={onRetry} />
       </EmptyState>

@@ -1,8 +1,8 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useNavigation } from '@react-navigation/native';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useDispatch } from 'react-redux';
+import { playHaptic } from '../../components/haptics';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { usePalette } from '../../hooks/usePalette';
 import { useToast } from '../../hooks/useToast';
@@ -38,7 +38,7 @@ export function FavoriteItem({ favorite, index, favoriteCount }) {
   }
 
   function handleLongPress() {
-    impactAsync(ImpactFeedbackStyle.Medium);
+    playHaptic('medium');
     startDrag();
   }
 
@@ -61,7 +61,7 @@ export function FavoriteItem({ favorite, index, favoriteCount }) {
   };
 
   return (
-    <SwipeToRemove testID={`swipe-${stationId}`} onRemove={removeWithUndo}>
+    <SwipeToRemove onRemove={removeWithUndo}>
       {(ignoreDuringSwipe) =>
         station ? (
           <StationCard

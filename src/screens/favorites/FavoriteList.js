@@ -23,13 +23,7 @@ export function FavoriteList({ favorites }) {
   const [isDragging, setIsDragging] = useState(false);
 
   // Without the delay this gesture takes the touch from the swipe and from pull to refresh.
-  const dragGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .activateAfterLongPress(DRAG_DELAY_MS + 20)
-        .withTestId('favorite-drag'),
-    [],
-  );
+  const dragGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
 
   function handleDragStart() {
     'worklet';

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeBar } from '../../components/NoticeBar';
-import { SkeletonCard } from '../../components/SkeletonCard';
+import { StationCardSkeleton } from '../../components/Skeleton';
 import { openSystemSettings } from '../../store/lifecycle';
 import { requestLocation } from '../../store/location';
 
@@ -28,7 +28,7 @@ const EXPLANATIONS = {
   },
   failed: {
     icon: MapPinOff,
-    title: "Couldn't find your location",
+    title: 'Couldn’t find your location',
     message:
       'Location may be turned off, or out of reach underground. You can still pick a station.',
     actionLabel: 'Try again',
@@ -46,9 +46,9 @@ export function LocationStatus({ status }) {
     return (
       <>
         <NoticeBar tone="accent" icon={LocateFixed} title="Finding stations near you…" />
-        <SkeletonCard />
-        <SkeletonCard />
-        <SkeletonCard />
+        <StationCardSkeleton />
+        <StationCardSkeleton />
+        <StationCardSkeleton />
       </>
     );
   }

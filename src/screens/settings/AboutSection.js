@@ -26,7 +26,8 @@ export function AboutSection() {
           {`Train data from WMATA; schedule of ${formatIsoDate(feedDate)}. Times are estimates and can be wrong.`}
         </AppText>
         <AppText variant="secondary" color="secondaryText">
-          Map data © OpenStreetMap contributors, © OpenMapTiles, Open Data DC, US Census Bureau.
+          Map data ©&nbsp;OpenStreetMap contributors, ©&nbsp;OpenMapTiles, Open Data DC, US Census
+          Bureau.
         </AppText>
       </Card>
     </Section>

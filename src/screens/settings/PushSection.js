@@ -19,24 +19,24 @@ const NOTICES = {
     tone: 'warning',
     icon: BellOff,
     title: 'Notifications are off for Railcue',
-    detail: "Allow them in your phone's settings, then turn on push alerts again.",
+    detail: 'Allow them in your phone’s settings, then turn on push alerts again.',
   },
   relayRefused: {
     tone: 'warning',
     icon: BellOff,
-    title: "Push alerts couldn't be turned on",
-    detail: 'Check that Railcue may refresh in the background, then try again.',
+    title: 'Push alerts couldn’t be turned on',
+    detail: 'The alert service declined the request. Try again later.',
   },
   relayUnreachable: {
     icon: CloudOff,
-    title: "Your change hasn't taken effect yet",
-    detail: "We'll try again the next time you open Railcue.",
+    title: 'Your change hasn’t taken effect yet',
+    detail: 'We’ll try again the next time you open Railcue.',
   },
   noLineChosen: {
     tone: 'accent',
     icon: Info,
     title: 'Choose at least one line',
-    detail: "You won't get alerts until you do.",
+    detail: 'You won’t get alerts until you do.',
   },
 };
 
@@ -75,7 +75,9 @@ export function PushSection() {
       {notice && (
         <NoticeBar
           {...notice}
-          onPress={notice.tone === 'warning' ? () => dispatch(openSystemSettings()) : undefined}
+          onPress={
+            pushNotice === 'permissionDenied' ? () => dispatch(openSystemSettings()) : undefined
+          }
         />
       )}
     </Section>

@@ -9,7 +9,7 @@ import { useLiveValue } from '../../hooks/useLiveValue';
 import { selectTripFeed } from '../../store/feeds';
 import { OfflineNotice } from './OfflineNotice';
 
-const RETRY_MESSAGE = "We'll keep trying. Pull down to try now.";
+const RETRY_MESSAGE = 'We’ll keep trying. Pull down to try now.';
 
 export function UnavailableCard() {
   return (

@@ -12,7 +12,7 @@ import { SPACE } from '../../config/theme';
 import { describeLines, describePrediction } from '../../domain/accessibilityLabels';
 import { useStationAlerts } from '../../hooks/useAlertList';
 import { useLines } from '../../hooks/useLines';
-import { useStationArrivals } from '../../hooks/useStationArrivals';
+import { useStationPredictions } from '../../hooks/useStationArrivals';
 import { selectNetworkIndex } from '../../store/schedule';
 
 function getAlertMarker(alerts) {
@@ -35,8 +35,7 @@ export function StationCard({
   const { linesById } = useSelector(selectNetworkIndex);
   const lines = useLines(station.lineIds);
   const alertMarker = getAlertMarker(useStationAlerts(station));
-  const { status, directions = [] } = useStationArrivals(station);
-  const predictions = selectPredictions(directions);
+  const { status, predictions } = useStationPredictions(station, selectPredictions);
 
   const sentences = [
     station.name,

@@ -1,13 +1,14 @@
 import { useSelector } from 'react-redux';
 import { PredictionList } from '../../components/PredictionList';
 import { getSoonestPredictions } from '../../domain/arrivals';
-import { useStationArrivals } from '../../hooks/useStationArrivals';
+import { useStationPredictions } from '../../hooks/useStationArrivals';
 import { selectNetworkIndex } from '../../store/schedule';
 
 /** The `count` soonest trains of `station`, in every feed state. */
 export function StationPredictions({ station, count }) {
   const { linesById } = useSelector(selectNetworkIndex);
-  const { status, directions = [] } = useStationArrivals(station);
-  const predictions = getSoonestPredictions(directions, count);
+  const { status, predictions } = useStationPredictions(station, (directions) =>
+    getSoonestPredictions(directions, count),
+  );
   return <PredictionList status={status} predictions={predictions} linesById={linesById} />;
 }

@@ -9,8 +9,8 @@ export function StorageNotice() {
     <NoticeBar
       tone="warning"
       icon={CircleAlert}
-      title="Changes aren't being saved"
-      detail="Railcue can't reach its storage. Free up space on your phone, then reopen the app."
+      title="Changes aren’t being saved"
+      detail="Railcue can’t reach its storage. Free up space on your phone, then reopen the app."
     />
   );
 }

@@ -20,7 +20,7 @@ export const DepartureRow = memo(function DepartureRow({ prediction }) {
   return (
     <Row
       aria-label={describePrediction(prediction, line)}
-      accessibilityHint="Shows this train's stops"
+      accessibilityHint="Shows this train’s stops"
       onPress={() => navigation.push('Train', { tripKey, stationId })}
     >
       <LineDisc line={line} size={32} />

@@ -1,4 +1,3 @@
-import { ImpactFeedbackStyle } from 'expo-haptics';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -40,7 +39,7 @@ export function FavoriteButton({ station }) {
         iconProps={isFavorite && { isFilled: true, color: palette.headerFavorite }}
         variant="header"
         label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
-        hapticStyle={ImpactFeedbackStyle.Medium}
+        hapticStrength="medium"
         onPress={toggleFavorite}
       />
     </Animated.View>

@@ -16,7 +16,7 @@ export function NoPredictionsCard({ station }) {
   );
   const message = firstTrainTime
     ? `The first train is scheduled for ${firstTrainTime}.`
-    : "Metro isn't reporting trains for this station. Pull down to check again.";
+    : 'Metro isn’t reporting trains for this station. Pull down to check again.';
 
   return (
     <Card>

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Clock from 'lucide-react-native/icons/clock';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { ExpandableRow } from '../../components/ExpandableRow';
 import { Row, RowText } from '../../components/Row';
@@ -15,15 +16,16 @@ const SUMMARIES = {
   loading: { icon: Clock, title: 'Checking elevators…' },
   unknown: {
     icon: CloudOff,
-    title: "Couldn't check elevators",
+    title: 'Couldn’t check elevators',
     detail: 'Some may be out of service.',
   },
   known: { icon: ArrowUpDown, title: 'No elevator outages reported' },
 };
 
-function describeOutage({ location, reason, returnMs }) {
+function describeOutage({ location, description, reason, returnMs }) {
   const estimate = returnMs && `Expected back ${formatDay(returnMs)}`;
-  return [location, reason, estimate].filter(Boolean).join(' · ');
+  const repairStatus = [reason, estimate].filter(Boolean).join(' · ');
+  return [location, description, repairStatus].filter(Boolean).join('\n');
 }
 
 export function OutageSection({ station }) {
@@ -45,7 +47,7 @@ export function OutageSection({ station }) {
             <RowText
               title="Elevator out of service"
               titleColor="warning"
-              detail={[outage.description, describeOutage(outage)].filter(Boolean).join('\n')}
+              detail={describeOutage(outage)}
             />
           </Row>
         ))}
@@ -57,7 +59,7 @@ export function OutageSection({ station }) {
           >
             {escalators.map((outage) => (
               <Row key={outage.id} accessible>
-                <RowText title={outage.description} detail={describeOutage(outage)} />
+                <AppText variant="secondary">{describeOutage(outage)}</AppText>
               </Row>
             ))}
           </ExpandableRow>

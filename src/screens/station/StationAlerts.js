@@ -15,14 +15,13 @@ export function StationAlerts({ station }) {
   const [alert, ...otherAlerts] = useStationAlerts(station);
   if (!alert) return null;
 
-  const otherTitles = otherAlerts.map((other) => getAlertTitle(other, networkIndex)).join(', ');
-  const otherSummary = `${formatCount(otherAlerts.length, 'more alert')}: ${otherTitles}`;
   return (
     <NoticeBar
       tone="warning"
       icon={TriangleAlert}
       title={getAlertTitle(alert, networkIndex)}
-      detail={otherAlerts.length > 0 ? otherSummary : alert.description}
+      detail={alert.description}
+      footnote={otherAlerts.length > 0 && `+${formatCount(otherAlerts.length, 'more alert')} here`}
       lineCount={2}
       onPress={() => navigation.popTo('Tabs', getAlertTabParams(alert.id))}
     />

@@ -1,6 +1,6 @@
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { TrainRowsSkeleton } from '../../components/Skeleton';
 import { useStationArrivals } from '../../hooks/useStationArrivals';
 import { UnavailableCard } from '../shared/FeedNotice';
 import { DirectionCard } from './DirectionCard';
@@ -15,7 +15,7 @@ export function StationArrivals({ station }) {
     return station.directionGroups.map((group) => (
       <Section key={group.id} title={group.label}>
         <Card>
-          <SkeletonRows isLarge rowCount={3} />
+          <TrainRowsSkeleton isLarge rowCount={3} />
         </Card>
       </Section>
     ));

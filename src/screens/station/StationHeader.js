@@ -12,11 +12,13 @@ import { usePalette } from '../../hooks/usePalette';
 import { useOpenMap } from './useOpenMap';
 
 const VAULT_SIZE = 520;
+const MAX_LARGE_TITLE_LENGTH = 22;
 
 export function StationHeader({ station, paddingTop }) {
   const palette = usePalette();
   const lines = useLines(station.lineIds);
   const openMap = useOpenMap(station);
+  const titleVariant = station.name.length > MAX_LARGE_TITLE_LENGTH ? 'longTitle' : 'screenTitle';
 
   return (
     <View style={[styles.header, { paddingTop, backgroundColor: palette.header }]}>
@@ -30,7 +32,7 @@ export function StationHeader({ station, paddingTop }) {
         style={styles.vault}
       />
       <View style={styles.content}>
-        <AppText role="heading" variant="screenTitle" color="onHeader">
+        <AppText role="heading" variant={titleVariant} color="onHeader">
           {station.name}
         </AppText>
         <View style={styles.row}>

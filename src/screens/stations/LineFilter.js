@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
   chips: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.sm,
+    paddingVertical: SPACE.md,
   },
 });
