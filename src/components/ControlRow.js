@@ -14,5 +14,5 @@ export function ControlRow({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.xs },
+  row: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between', gap: SPACE.xs },
 });

@@ -13,7 +13,7 @@ export function IconLabel({
 }) {
   return (
     <View style={[styles.label, style]}>
-      <Icon size={15} color={usePalette()[color]} />
+      <Icon size={15} color={usePalette()[color]} style={styles.icon} />
       <AppText variant={variant} color={color} style={styles.text}>
         {text}
       </AppText>
@@ -23,5 +23,6 @@ export function IconLabel({
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 1, flexShrink: 1 },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });

@@ -1,17 +1,22 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SPACE } from '../config/theme';
 import { usePalette } from '../hooks/usePalette';
+import { useTextColumnStyle } from '../hooks/useTextColumnStyle';
 import { AppText } from './AppText';
 
-/** A row of a card. With `onPress` it is a button that highlights while pressed. */
-export function Row({ onPress, style, ...props }) {
+/**
+ * A row of a card. With `onPress` it is a button that highlights while pressed. With `canWrap` its
+ * last element moves below large text.
+ */
+export function Row({ onPress, canWrap = false, style, ...props }) {
   const palette = usePalette();
-  if (!onPress) return <View style={[styles.row, style]} {...props} />;
+  const rowStyle = [styles.row, canWrap && styles.wrapping, style];
+  if (!onPress) return <View style={rowStyle} {...props} />;
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [styles.row, style, pressed && { backgroundColor: palette.fill }]}
+      style={({ pressed }) => [rowStyle, pressed && { backgroundColor: palette.fill }]}
       {...props}
     />
   );
@@ -20,7 +25,7 @@ export function Row({ onPress, style, ...props }) {
 /** The text of a row: it takes the remaining width and wraps. */
 export function RowText({ title, detail, titleColor, children }) {
   return (
-    <View style={styles.text}>
+    <View style={useTextColumnStyle()}>
       <AppText variant="rowTitle" color={titleColor}>
         {title}
       </AppText>
@@ -43,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 0 },
 });

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.medium },
   value: {
     alignItems: 'center',
-    minWidth: 60,
+    minWidth: 52,
     padding: SPACE.sm,
     borderRadius: RADIUS.medium - SPACE.xs,
   },

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   // The longest title is slightly wider than a fifth of a 320 pt screen.
-  label: { width: 76, textAlign: 'center' },
+  label: { width: 76, letterSpacing: -0.15, textAlign: 'center' },
   bold: { fontFamily: FONTS.bold },
   badge: {
     position: 'absolute',

@@ -59,9 +59,7 @@ export function AlertCard({ alert, isUpcoming = false, focus, onReveal }) {
           <View style={styles.spacer} />
           <ExpandIndicator isExpanded={isExpanded} />
         </View>
-        <AppText variant="cardTitle" numberOfLines={lineCount}>
-          {getAlertTitle(alert, networkIndex)}
-        </AppText>
+        <AppText variant="cardTitle">{getAlertTitle(alert, networkIndex)}</AppText>
         {hasDescription && (
           <AppText color={isExpanded ? 'text' : 'secondaryText'} numberOfLines={lineCount}>
             {alert.description}

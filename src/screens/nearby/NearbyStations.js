@@ -75,7 +75,6 @@ export function NearbyStations({ position }) {
 
 const styles = StyleSheet.create({
   distance: {
-    maxWidth: '50%',
     paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,

@@ -13,6 +13,7 @@ import { describeLines, describePrediction } from '../../domain/accessibilityLab
 import { useStationAlerts } from '../../hooks/useAlertList';
 import { useLines } from '../../hooks/useLines';
 import { useStationPredictions } from '../../hooks/useStationArrivals';
+import { useTextColumnStyle } from '../../hooks/useTextColumnStyle';
 import { selectNetworkIndex } from '../../store/schedule';
 
 function getAlertMarker(alerts) {
@@ -54,7 +55,7 @@ export function StationCard({
     >
       <Card importantForAccessibility="no-hide-descendants" style={styles.card}>
         <View style={styles.titleRow}>
-          <AppText variant="cardTitle" style={styles.name}>
+          <AppText variant="cardTitle" style={useTextColumnStyle()}>
             {station.name}
           </AppText>
           {accessory}
@@ -78,8 +79,7 @@ export function StationCard({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.lg, paddingTop: 14, paddingBottom: 10 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
-  name: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.sm },
   lineRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

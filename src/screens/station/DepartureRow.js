@@ -19,6 +19,7 @@ export const DepartureRow = memo(function DepartureRow({ prediction }) {
 
   return (
     <Row
+      canWrap
       aria-label={describePrediction(prediction, line)}
       accessibilityHint="Shows this train’s stops"
       onPress={() => navigation.push('Train', { tripKey, stationId })}

@@ -18,7 +18,11 @@ function ExitRow({ entrance, onPress }) {
   const stepFreeStatus = formatStepFreeStatus(entrance);
   const signLabel = entrance.signLetter ? `Exit ${entrance.signLetter}, ` : '';
   return (
-    <Row aria-label={`${signLabel}${entrance.name}. ${stepFreeStatus}. On map`} onPress={onPress}>
+    <Row
+      canWrap
+      aria-label={`${signLabel}${entrance.name}. ${stepFreeStatus}. On map`}
+      onPress={onPress}
+    >
       <EntranceBadge entrance={entrance} />
       <RowText title={entrance.name} detail={entrance.wheelchair ? null : stepFreeStatus}>
         {entrance.wheelchair && <IconLabel icon={Accessibility} text={stepFreeStatus} />}

@@ -50,7 +50,7 @@ export function StationLayout({ station, children }) {
         <IconButton icon={ChevronLeft} variant="header" label="Back" onPress={navigation.goBack} />
         <Animated.View aria-hidden style={[styles.barTitle, titleStyle]}>
           <AppText variant="cardTitle" color="onHeader" numberOfLines={1}>
-            {station.name}
+            {station.shortName}
           </AppText>
         </Animated.View>
         <FavoriteButton station={station} />
