@@ -19,6 +19,13 @@ describe('geometry', () => {
     });
   });
 
+  test('omits a step to the platform and back', async () => {
+    const spike = 'SHAPE_RED,38.9021,-77.015,3\nSHAPE_RED,38.902,-77.015,4\n';
+    const files = { 'shapes.txt': (text) => text.replace(/,([34])$/gm, ',1$1') + spike };
+
+    expect((await importFiles(files)).geometry).toEqual((await importFiles()).geometry);
+  });
+
   test('is a straight line without shapes.txt', async () => {
     const { geometry } = await importFiles({ 'shapes.txt': null });
 

@@ -54,10 +54,25 @@ async function readShapes(archive, shapeIds) {
       });
     }
   });
-  for (const shape of shapesById.values()) {
+  for (const [shapeId, shape] of shapesById) {
     shape.sort((left, right) => left.sequence - right.sequence);
+    shapesById.set(shapeId, removeSpikes(shape));
   }
   return shapesById;
+}
+
+// WMATA's shapes step out to each platform's position and back, which would turn trains sideways.
+function removeSpikes(shape) {
+  const points = [];
+  for (const point of shape) {
+    if (isSamePoint(point, points[points.length - 2])) points.pop();
+    else if (!isSamePoint(point, points[points.length - 1])) points.push(point);
+  }
+  return points;
+}
+
+function isSamePoint(point, other) {
+  return point.x === other?.x && point.y === other?.y;
 }
 
 function toPoint({ lat, lon }) {
