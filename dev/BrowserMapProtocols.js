@@ -1,3 +1,5 @@
+// The browser's counterpart of src/services/installBasemap.js: serves the same files to maplibre-gl.
+
 import { Asset } from 'expo-asset';
 import { gunzipSync } from 'fflate';
 import { addProtocol } from 'maplibre-gl';
@@ -33,8 +35,7 @@ function readTile(database, url) {
   return result ? gunzipSync(result.values[0][0]).buffer : new ArrayBuffer(0);
 }
 
-/** The browser's counterpart of `installBasemap`: serves the same files to maplibre-gl. */
-export async function serveBasemap() {
+export async function serveTiles() {
   const [{ Database }, archive] = await Promise.all([
     initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasmAsset).uri }),
     fetchAsset(BASEMAP_ASSETS[TILES_PATH]),
@@ -44,8 +45,12 @@ export async function serveBasemap() {
   addProtocol('mbtiles', async ({ url }) => ({
     data: url === TILES_URL ? readTileJson(database) : readTile(database, url),
   }));
+  return TILES_URL;
+}
+
+export async function serveGlyphs() {
   addProtocol('asset', async ({ url }) => ({
     data: await fetchAsset(BASEMAP_ASSETS[url.replace('asset://', '')]),
   }));
-  return { tilesUrl: TILES_URL, glyphsUrl: `asset://${GLYPHS_PATH_TEMPLATE}` };
+  return `asset://${GLYPHS_PATH_TEMPLATE}`;
 }

@@ -9,8 +9,8 @@ const ATTRIBUTION = 'OpenStreetMap contributors';
 
 // Required on use, because Playwright imports this module in Node.
 function loadMapWithoutTiles() {
-  const loadBasemapUrls = () => Promise.reject(new Error('The preview state has no tiles.'));
-  return require('../loadPreviewMap').loadPreviewMap({ loadBasemapUrls });
+  const loadTiles = () => Promise.reject(new Error('The preview state has no tiles.'));
+  return require('../loadPreviewMap').loadPreviewMap({ loadTiles });
 }
 
 /** Presses the named control, which opens the map, and then performs `mapSteps`. */
@@ -60,6 +60,6 @@ export const MAP_STATES = {
   'map-tiles-failed': {
     services: { loadMapComponent: loadMapWithoutTiles },
     steps: openMapBy('Map'),
-    expectedText: 'The street map didn’t load',
+    expectedText: 'Part of the map didn’t load',
   },
 };

@@ -1,3 +1,4 @@
+import { isApproximate } from '../domain/distance';
 import { toCoordinates } from './geojson';
 import { projectToWorld, WORLD_SIZE } from './mercator';
 
@@ -8,6 +9,7 @@ export const ENTRANCE_MIN_ZOOM = 16;
 const ENTRANCE_ZOOM = 18;
 const NEIGHBORHOOD_ZOOM = 13.5;
 const CITY_ZOOM = 10.2;
+const WALK_MAX_ZOOM = 16.3;
 
 // iOS converts a zoom to an altitude and back, which could leave exactly 16 just below it.
 const STATION_ZOOMS = { min: ENTRANCE_MIN_ZOOM + 0.05, max: 17.2 };
@@ -62,12 +64,21 @@ export function frameEntrance(entrance, viewport) {
 }
 
 export function frameWalk({ station, entrance, pin }, viewport) {
-  const zooms = { min: MIN_ZOOM, max: STATION_ZOOMS.max };
+  const zooms = { min: MIN_ZOOM, max: WALK_MAX_ZOOM };
   return framePoints([station, entrance, pin], viewport, MARGINS.station, zooms);
 }
 
-export function frameRider(position, viewport) {
+export function frameNeighborhood(position, viewport) {
   return centerOn(position, NEIGHBORHOOD_ZOOM, viewport);
+}
+
+/** Close enough to show the entrances around the rider, if the position is precise enough. */
+export function frameRider(position, viewport) {
+  return centerOn(
+    position,
+    isApproximate(position) ? NEIGHBORHOOD_ZOOM : STATION_ZOOMS.min,
+    viewport,
+  );
 }
 
 /** Keeps `currentZoom`, unless the stations are too close together there to tell apart. */

@@ -1,12 +1,11 @@
 import { MIN_TOUCH_SIZE } from '../config/theme';
-import { computeDistanceMeters } from '../domain/distance';
-import { toPoint } from './geojson';
+import { projectToWorld, WORLD_SIZE } from './mercator';
 import { ENTRANCE_LAYER_ID } from './sources/entranceSource';
 import { STATION_LAYER_ID } from './sources/stationSource';
-import { TRAIN_LAYER_ID } from './sources/trainSource';
+import { TRAIN_LAYER_ID, TRAIN_OFFSET } from './sources/trainSource';
 
-/** Breaks a tie, such as a train that stands at a station. */
-const KIND_ORDER = ['entrance', 'station', 'train'];
+/** In points. Markers draw over trains, so a press this close to one is meant for the marker. */
+const MARKER_RADIUS = 10;
 
 export const PRESSABLE_LAYER_IDS = [ENTRANCE_LAYER_ID, STATION_LAYER_ID, TRAIN_LAYER_ID];
 
@@ -19,15 +18,22 @@ export function getHitBox([x, y]) {
   ];
 }
 
-/** Returns `{ kind, id }` of the marker among `features` that is nearest to the press, or null. */
-export function findPressedMarker({ coordinates, features }) {
-  const markers = features.map(({ properties: { kind, id }, geometry }) => ({
-    kind,
-    id,
-    meters: Math.round(computeDistanceMeters(toPoint(coordinates), toPoint(geometry.coordinates))),
-  }));
-  markers.sort(
-    (a, b) => a.meters - b.meters || KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind),
+/** Returns the distance in points from the press to where the feature is drawn. */
+function measureDistance({ geometry, properties }, { coordinates, zoom }) {
+  const pressPoint = projectToWorld(coordinates);
+  const [x, y] = projectToWorld(geometry.coordinates).map(
+    (value, axis) => (value - pressPoint[axis]) * WORLD_SIZE * 2 ** zoom,
   );
-  return markers.length > 0 ? { kind: markers[0].kind, id: markers[0].id } : null;
+  if (properties.kind !== 'train') return Math.hypot(x, y) - MARKER_RADIUS;
+
+  const radians = (properties.bearing * Math.PI) / 180;
+  return Math.hypot(x + TRAIN_OFFSET * Math.cos(radians), y + TRAIN_OFFSET * Math.sin(radians));
+}
+
+/** Returns `{ kind, id }` of the marker in `press.features` that is nearest to it, or null. */
+export function findPressedMarker(press) {
+  const [nearest] = [...press.features].sort(
+    (first, second) => measureDistance(first, press) - measureDistance(second, press),
+  );
+  return nearest ? { kind: nearest.properties.kind, id: nearest.properties.id } : null;
 }

@@ -1,9 +1,9 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import MapOff from 'lucide-react-native/icons/map-minus';
+import MapMinus from 'lucide-react-native/icons/map-minus';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { playHaptic } from '../components/haptics';
 import { NoticeBar } from '../components/NoticeBar';
 import { SPACE } from '../config/theme';
 import { usePalette } from '../hooks/usePalette';
@@ -54,7 +54,7 @@ export function MapScreen({ navigation, route }) {
   }
 
   function handleLongPress({ coordinates, zoom }) {
-    impactAsync(ImpactFeedbackStyle.Medium);
+    playHaptic('medium');
     view.select({ type: 'pin', pin: toPoint(coordinates) }, zoom);
   }
 
@@ -93,8 +93,8 @@ export function MapScreen({ navigation, route }) {
           )}
           {hasBasemapFailed && !view.selection && (
             <NoticeBar
-              icon={MapOff}
-              title="The street map didn’t load"
+              icon={MapMinus}
+              title="Part of the map didn’t load"
               detail="You can still tap stations and exits."
             />
           )}

@@ -4,11 +4,11 @@ import { BASEMAP_ASSETS, BASEMAP_VERSION } from '../../assets/map/manifest.gener
 import { GLYPHS_PATH_TEMPLATE, TILES_PATH } from '../map/basemapFormat';
 
 /** The move is atomic, so a file under its final name is always complete. */
-async function installFile(directory, relativePath, assetModule) {
+async function installFile(directory, relativePath) {
   const file = new File(directory, relativePath);
   if (file.exists) return;
 
-  const { localUri } = await Asset.fromModule(assetModule).downloadAsync();
+  const { localUri } = await Asset.fromModule(BASEMAP_ASSETS[relativePath]).downloadAsync();
   const temporaryFile = new File(directory, `${relativePath}.partial`);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   await new File(localUri).copy(temporaryFile, { overwrite: true });
@@ -22,23 +22,26 @@ function deleteOtherVersions(rootDirectory) {
 }
 
 /**
- * Copies the bundled tiles and glyphs to files, because MapLibre cannot read them inside an APK.
- * They go in the cache directory, which is not backed up; a purged file is copied again.
+ * Copies bundled assets to files, because MapLibre cannot read them inside an APK. They go in the
+ * cache directory, which is not backed up; a purged file is copied again. Resolves to the URI of
+ * their directory.
  */
-export async function installBasemap() {
+async function installFiles(relativePaths) {
   const rootDirectory = new Directory(Paths.cache, 'basemap');
   const directory = new Directory(rootDirectory, BASEMAP_VERSION);
   directory.create({ intermediates: true, idempotent: true });
   deleteOtherVersions(rootDirectory);
 
-  await Promise.all(
-    Object.entries(BASEMAP_ASSETS).map(([relativePath, assetModule]) =>
-      installFile(directory, relativePath, assetModule),
-    ),
-  );
-  return {
-    tilesUrl: new File(directory, TILES_PATH).uri.replace('file://', 'mbtiles://'),
-    // Concatenated, because joining paths would percent-encode the braces.
-    glyphsUrl: `${directory.uri.replace(/\/$/, '')}/${GLYPHS_PATH_TEMPLATE}`,
-  };
+  await Promise.all(relativePaths.map((relativePath) => installFile(directory, relativePath)));
+  return directory.uri.replace(/\/$/, '');
+}
+
+export async function installTiles() {
+  const directoryUri = await installFiles([TILES_PATH]);
+  return `${directoryUri.replace('file://', 'mbtiles://')}/${TILES_PATH}`;
+}
+
+export async function installGlyphs() {
+  const glyphPaths = Object.keys(BASEMAP_ASSETS).filter((path) => path !== TILES_PATH);
+  return `${await installFiles(glyphPaths)}/${GLYPHS_PATH_TEMPLATE}`;
 }

@@ -2,6 +2,6 @@
 export function loadMapComponent() {
   const { NativeMap } = require('../map/NativeMap');
   const { withBasemap } = require('../map/withBasemap');
-  const { installBasemap } = require('./installBasemap');
-  return withBasemap(NativeMap, installBasemap);
+  const { installGlyphs, installTiles } = require('./installBasemap');
+  return withBasemap(NativeMap, { loadTiles: installTiles, loadGlyphs: installGlyphs });
 }

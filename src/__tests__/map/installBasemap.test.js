@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { BASEMAP_VERSION } from '../../../assets/map/manifest.generated';
-import { installBasemap } from '../../services/installBasemap';
+import { installGlyphs, installTiles } from '../../services/installBasemap';
 
 const rootDirectory = new Directory(Paths.cache, 'basemap');
 const getInstalledFile = (path) => new File(rootDirectory, BASEMAP_VERSION, path);
@@ -24,28 +24,26 @@ beforeEach(() => {
 test('returns local URLs that MapLibre can read', async () => {
   const directoryPath = `${Paths.cache.uri.replace('file://', '')}basemap/${BASEMAP_VERSION}`;
 
-  expect(await installBasemap()).toEqual({
-    tilesUrl: `mbtiles://${directoryPath}/basemap.mbtiles`,
-    glyphsUrl: `file://${directoryPath}/glyphs/{fontstack}/{range}.pbf`,
-  });
+  expect(await installTiles()).toBe(`mbtiles://${directoryPath}/basemap.mbtiles`);
+  expect(await installGlyphs()).toBe(`file://${directoryPath}/glyphs/{fontstack}/{range}.pbf`);
   expect(getInstalledFile('glyphs/Outfit-Medium/0-255.pbf').textSync()).toBe('complete');
 });
 
 test('copies only the files that are missing', async () => {
-  await installBasemap();
-  getInstalledFile('basemap.mbtiles').delete();
+  await installGlyphs();
+  getInstalledFile('glyphs/Outfit-Medium/0-255.pbf').delete();
   downloadAsset.mockClear();
 
-  await installBasemap();
+  await installGlyphs();
 
   expect(downloadAsset).toHaveBeenCalledTimes(1);
-  expect(getInstalledFile('basemap.mbtiles').exists).toBe(true);
+  expect(getInstalledFile('glyphs/Outfit-Medium/0-255.pbf').exists).toBe(true);
 });
 
 test('replaces a copy that was interrupted', async () => {
   writeFile(getInstalledFile('basemap.mbtiles.partial'), 'comp');
 
-  await installBasemap();
+  await installTiles();
 
   expect(getInstalledFile('basemap.mbtiles').textSync()).toBe('complete');
 });
@@ -53,7 +51,7 @@ test('replaces a copy that was interrupted', async () => {
 test('deletes the files of an earlier version', async () => {
   const earlierFile = writeFile(new File(rootDirectory, 'earlier', 'basemap.mbtiles'), 'old');
 
-  await installBasemap();
+  await installTiles();
 
   expect(earlierFile.exists).toBe(false);
 });

@@ -1,12 +1,13 @@
-import { MAP_FONTS, SECTOR_RADIUS_PIXELS } from '../basemapFormat';
+import { MAP_FONTS } from '../basemapFormat';
 import { ENTRANCE_MIN_ZOOM } from '../camera';
 import { createFeatureCollection, createLineFeature, createPointFeature } from '../geojson';
-import { CURBSIDE_NAME_ZOOM } from '../style/basemapStyle';
 import { deriveByZoom, interpolateByZoom, matchKind } from '../style/expressions';
 import { MAP_COLORS } from '../style/mapColors';
-import { scaleRadius, STATION_RADII } from './stationSource';
+import { OBSTACLE_LAYERS } from './obstacleLayers';
+import { STATION_RADII } from './stationSource';
 
 const ALL_STATIONS_MIN_ZOOM = 10;
+const MAJOR_STATIONS_OVERLAP_ZOOM = 12;
 const DIAGONAL_ANCHORS = ['bottom-left', 'top-left', 'bottom-right', 'top-right'];
 
 const TEXT_LAYOUT = {
@@ -27,10 +28,22 @@ function createStationLayout(anchors, textSizes) {
     'text-radial-offset': deriveByZoom(STATION_RADII, (radius) => [
       '+',
       0.4,
-      ['*', ['get', 'size'], radius / 11],
+      ['*', ['get', 'scale'], radius / 11],
     ]),
   };
 }
+
+const MAJOR_STATION_LAYOUT = {
+  ...createStationLayout(
+    ['bottom', 'top', 'left', 'right', ...DIAGONAL_ANCHORS],
+    [
+      [9, 10],
+      [14, 14],
+      [17, 16],
+    ],
+  ),
+  'symbol-sort-key': ['get', 'rank'],
+};
 
 /** MapLibre places the last layer first, so the order is one of rising priority. */
 function createLabelLayers(colors) {
@@ -56,21 +69,19 @@ function createLabelLayers(colors) {
       paint,
     },
     {
+      id: 'distant-major-station-labels',
+      type: 'symbol',
+      maxzoom: MAJOR_STATIONS_OVERLAP_ZOOM,
+      filter: matchKind('majorStation'),
+      layout: MAJOR_STATION_LAYOUT,
+      paint,
+    },
+    {
       id: 'major-station-labels',
       type: 'symbol',
+      minzoom: MAJOR_STATIONS_OVERLAP_ZOOM,
       filter: matchKind('majorStation'),
-      layout: {
-        ...createStationLayout(
-          ['bottom', 'top', 'left', 'right', ...DIAGONAL_ANCHORS],
-          [
-            [9, 10],
-            [14, 14],
-            [17, 16],
-          ],
-        ),
-        'symbol-sort-key': ['get', 'rank'],
-        'text-allow-overlap': ['step', ['zoom'], false, 12, true],
-      },
+      layout: { ...MAJOR_STATION_LAYOUT, 'text-allow-overlap': true },
       paint,
     },
     {
@@ -96,40 +107,13 @@ function createLabelLayers(colors) {
   ];
 }
 
-/** Labels avoid only symbols, so invisible symbols stand in for the tracks and the circles. */
-function createObstacleLayer(id, filter, layout) {
-  return {
-    id,
-    type: 'symbol',
-    maxzoom: CURBSIDE_NAME_ZOOM,
-    filter,
-    layout: { 'icon-image': 'sector-1', 'icon-allow-overlap': true, 'icon-padding': 0, ...layout },
-    // MapLibre Native does not place a layer whose opacity is 0.
-    paint: { 'icon-opacity': 0.01 },
-  };
-}
-
-const OBSTACLE_LAYERS = [
-  createObstacleLayer('track-obstacles', matchKind('track'), {
-    'symbol-placement': 'line',
-    'symbol-spacing': 6,
-    // MapLibre widens the spacing to the image's size times `text-size`, also without text.
-    'text-size': 1,
-    'icon-rotation-alignment': 'viewport',
-    'icon-size': deriveByZoom(STATION_RADII, (radius) => (0.35 * radius) / SECTOR_RADIUS_PIXELS),
-  }),
-  createObstacleLayer('station-obstacles', ['has', 'size'], {
-    'icon-size': scaleRadius(0.6 / SECTOR_RADIUS_PIXELS),
-  }),
-];
-
 function createStationFeature(station) {
   const isMajor = station.isTransfer || station.isTerminal;
   return createPointFeature(station, {
     kind: isMajor ? 'majorStation' : 'station',
     id: station.id,
     label: station.shortName,
-    size: station.size,
+    scale: station.scale,
     rank: -station.lineIds.length,
   });
 }

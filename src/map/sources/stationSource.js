@@ -15,8 +15,8 @@ export const STATION_RADII = [
   [19, 12],
 ];
 
-const TRANSFER_SIZE = 1.3;
-const SIZE_PER_EXTRA_LINE = 0.1;
+const TRANSFER_SCALE = 1.3;
+const SCALE_PER_EXTRA_LINE = 0.1;
 
 function countNeighbors({ segments }, stationId) {
   return segments.filter(
@@ -26,20 +26,20 @@ function countNeighbors({ segments }, stationId) {
 
 /**
  * Returns each station with `isTerminal`, `isTransfer` (lines cross, join or part there) and
- * `size`, the scale of its marker.
+ * the `scale` of its marker.
  */
 export function classifyStations(networkIndex, geometry) {
   return networkIndex.stations.map((station) => {
     const neighborCount = countNeighbors(geometry, station.id);
     const isTransfer = neighborCount > 2;
-    const lineSize = 1 + SIZE_PER_EXTRA_LINE * (station.lineIds.length - 1);
-    const size = isTransfer ? TRANSFER_SIZE : lineSize;
-    return { ...station, isTerminal: neighborCount === 1, isTransfer, size };
+    const lineScale = 1 + SCALE_PER_EXTRA_LINE * (station.lineIds.length - 1);
+    const scale = isTransfer ? TRANSFER_SCALE : lineScale;
+    return { ...station, isTerminal: neighborCount === 1, isTransfer, scale };
   });
 }
 
 function createStationFeatures(station, networkIndex) {
-  const { id, isTransfer, size } = station;
+  const { id, isTransfer, scale } = station;
   const lines = getLines(networkIndex, station.lineIds).slice(0, MAX_SECTOR_COUNT);
   const sectors = lines.map((line, index) =>
     createPointFeature(station, {
@@ -47,18 +47,18 @@ function createStationFeatures(station, networkIndex) {
       image: `sector-${lines.length}`,
       color: line.colorHex,
       rotation: (360 * index) / lines.length,
-      size,
+      scale,
     }),
   );
   const color = lines[0].colorHex;
   return [
-    createPointFeature(station, { kind: 'station', id, isTransfer, size, color }),
+    createPointFeature(station, { kind: 'station', id, isTransfer, scale, color }),
     ...sectors,
   ];
 }
 
 export function scaleRadius(ratio) {
-  return deriveByZoom(STATION_RADII, (radius) => ['*', ['get', 'size'], radius * ratio]);
+  return deriveByZoom(STATION_RADII, (radius) => ['*', ['get', 'scale'], radius * ratio]);
 }
 
 /** A marker is a ring with one sector for each line. A transfer station has a second, dark ring. */

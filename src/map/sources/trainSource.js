@@ -7,6 +7,9 @@ import { MAP_COLORS } from '../style/mapColors';
 
 export const TRAIN_LAYER_ID = 'trains';
 
+/** In points. Trains run on the right of the track, which keeps them clear of station markers. */
+export const TRAIN_OFFSET = 13;
+
 const TRAIN_MIN_ZOOM = 11;
 const TRAIN_SCALES = [
   [TRAIN_MIN_ZOOM, 0.65],
@@ -23,8 +26,7 @@ function createTrainLayer(id, image, paint) {
       'icon-image': image,
       'icon-rotate': ['get', 'bearing'],
       'icon-size': deriveByZoom(TRAIN_SCALES, (scale) => scale / MARKER_PIXEL_RATIO),
-      // Trains run on the right, which also keeps them clear of the station markers.
-      'icon-offset': [13 * MARKER_PIXEL_RATIO, 0],
+      'icon-offset': [TRAIN_OFFSET * MARKER_PIXEL_RATIO, 0],
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,
     },

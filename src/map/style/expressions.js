@@ -20,3 +20,7 @@ export function matchKind(kind) {
 export function selectByFlag(propertyName, valueIfSet, valueIfUnset) {
   return ['case', ['==', ['get', propertyName], true], valueIfSet, valueIfUnset];
 }
+
+export function createTileLayer(id, type, sourceLayer, properties) {
+  return { id, type, source: 'basemap', 'source-layer': sourceLayer, ...properties };
+}

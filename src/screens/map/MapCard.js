@@ -33,7 +33,7 @@ export function MapCard({ title, lineIds = NO_LINE_IDS, maxHeight, onClose, chil
               <AppText variant="cardTitle" role="heading" style={styles.title}>
                 {title}
               </AppText>
-              {lines.length > 0 && <LineDiscs lines={lines} />}
+              {lines.length > 0 && <LineDiscs lines={lines} size={20} />}
             </View>
             <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
           </View>
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 10,
+    columnGap: SPACE.sm,
     rowGap: SPACE.xs,
     paddingVertical: 9,
   },

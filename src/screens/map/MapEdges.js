@@ -39,7 +39,9 @@ const styles = StyleSheet.create({
   attribution: {
     alignSelf: 'center',
     marginVertical: SPACE.xs,
-    paddingHorizontal: 6,
+    // Wider than the card, so that it stays on one line at 320 pt.
+    marginHorizontal: -SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: 7,
     overflow: 'hidden',
     fontSize: 10,

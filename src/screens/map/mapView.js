@@ -1,5 +1,5 @@
 import { findBestExit } from '../../domain/exits';
-import { frameCity, frameEntrance, frameRider, frameStation, frameSystem } from '../../map/camera';
+import { frameCity, frameEntrance, frameNeighborhood, frameStation } from '../../map/camera';
 import { isInRegion } from '../../map/region';
 
 // A view is `{ selection, computeCamera(viewports) }`. A selection is null or one of
@@ -30,24 +30,15 @@ export function createFocusView(focus, networkIndex) {
   };
 }
 
-export function createCityView(networkIndex) {
+/** Returns the rider's neighborhood, or the city without a position on the map. */
+export function createOpeningView(position, networkIndex) {
   return {
     selection: null,
-    computeCamera: ({ withoutCard }) => frameCity(networkIndex, withoutCard),
+    computeCamera: ({ withoutCard }) =>
+      position && isInRegion(position)
+        ? frameNeighborhood(position, withoutCard)
+        : frameCity(networkIndex, withoutCard),
   };
-}
-
-export function createSystemView(networkIndex) {
-  return {
-    selection: null,
-    computeCamera: ({ withoutCard }) => frameSystem(networkIndex, withoutCard),
-  };
-}
-
-/** Returns the view of the rider's surroundings, or null without a position on the map. */
-export function createRiderView(position) {
-  if (!position || !isInRegion(position)) return null;
-  return { selection: null, computeCamera: ({ withoutCard }) => frameRider(position, withoutCard) };
 }
 
 /**

@@ -1,16 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { frameMarker, frameStation, frameWalk } from '../../map/camera';
+import { frameMarker, frameRider, frameStation, frameSystem, frameWalk } from '../../map/camera';
 import { selectLocation } from '../../store/location';
 import { selectNetworkIndex } from '../../store/schedule';
 import { selectSettings } from '../../store/settings';
-import {
-  createCityView,
-  createFocusView,
-  createRiderView,
-  createSystemView,
-  resolveSelection,
-} from './mapView';
+import { createFocusView, createOpeningView, resolveSelection } from './mapView';
 
 /** Holds what is selected and where the camera goes. Each new `focus` object replaces both. */
 export function useMapView(focus, viewports) {
@@ -20,10 +14,7 @@ export function useMapView(focus, viewports) {
 
   const [appliedFocus, setAppliedFocus] = useState(focus);
   const [view, setView] = useState(
-    () =>
-      createFocusView(focus, networkIndex) ??
-      createRiderView(position) ??
-      createCityView(networkIndex),
+    () => createFocusView(focus, networkIndex) ?? createOpeningView(position, networkIndex),
   );
   if (focus !== appliedFocus) {
     setAppliedFocus(focus);
@@ -55,13 +46,20 @@ export function useMapView(focus, viewports) {
     });
   }
 
+  function showWithoutCard(frameTarget, target) {
+    setView({
+      selection: null,
+      computeCamera: ({ withoutCard }) => frameTarget(target, withoutCard),
+    });
+  }
+
   return {
     selection,
     camera,
     select,
     showExits,
     clearSelection: () => setView({ ...view, selection: null }),
-    showSystem: () => setView(createSystemView(networkIndex)),
-    showRider: (riderPosition) => setView(createRiderView(riderPosition)),
+    showSystem: () => showWithoutCard(frameSystem, networkIndex),
+    showRider: (riderPosition) => showWithoutCard(frameRider, riderPosition),
   };
 }

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACE } from '../../config/theme';
 
-const TYPICAL_CARD_HEIGHT = 220;
+const TYPICAL_CARD_HEIGHT = 236;
 const MAX_CARD_FRACTION = 0.6;
 
 /**
