@@ -2,7 +2,7 @@ import { holdMap, moveMap, pressMap, waitForMap } from '../preview/mapPage';
 import { METRO_CENTER } from './samples';
 import { buildStationState } from './stationStates';
 
-const GALLERY_PLACE_COORDINATES = [-77.02192, 38.89834];
+const LENFANT_PLAZA_COORDINATES = [-77.02191, 38.88485];
 const DOWNTOWN_COORDINATES = [-77.031, 38.895];
 const DESTINATION_COORDINATES = [-77.0293, 38.89655];
 const ATTRIBUTION = 'OpenStreetMap contributors';
@@ -36,8 +36,8 @@ export const MAP_STATES = {
   },
   'map-station-callout': {
     steps: openMapBy('Map', async () => {
-      await moveMap(GALLERY_PLACE_COORDINATES, 13.5);
-      await pressMap(GALLERY_PLACE_COORDINATES, 'See arrivals');
+      await moveMap(LENFANT_PLAZA_COORDINATES, 13.5);
+      await pressMap(LENFANT_PLAZA_COORDINATES, 'See arrivals');
     }),
     expectedText: 'See arrivals',
   },

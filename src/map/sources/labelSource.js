@@ -81,7 +81,11 @@ function createLabelLayers(colors) {
       type: 'symbol',
       minzoom: MAJOR_STATIONS_OVERLAP_ZOOM,
       filter: matchKind('majorStation'),
-      layout: { ...MAJOR_STATION_LAYOUT, 'text-allow-overlap': true },
+      layout: {
+        ...MAJOR_STATION_LAYOUT,
+        'text-variable-anchor': [...DIAGONAL_ANCHORS, 'left', 'right', 'bottom', 'top'],
+        'text-allow-overlap': true,
+      },
       paint,
     },
     {

@@ -38,8 +38,8 @@ export function createHighlightSource({ point, pin, scheme }) {
           'circle-opacity': 0.2,
           'circle-radius': interpolateByZoom([
             [9, 12],
-            [16, 22],
-            [18, 28],
+            [16, 20],
+            [18, 24],
           ]),
           'circle-stroke-color': accent,
           'circle-stroke-opacity': 0.55,
