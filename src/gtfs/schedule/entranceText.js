@@ -8,6 +8,14 @@ const PARENTHESES_PATTERN = / ?\(([^()]*)\)/g;
 const RELATION_PATTERN = / (?:&|at|near|opposite|(?:north|south|east|west) of) /;
 const QUADRANT_PATTERN = / [NS][EW]$/;
 
+// The feed's habits, in order: "9St", "Ave Ave", "K St, NW", "East Side", "13 & U St".
+const UNSPACED_STREET_PATTERN = /\b([2-9])St\b/i;
+const REPEATED_WORD_PATTERN = /\b(\w+) \1\b/g;
+const REDUNDANT_COMMA_PATTERN = /,(?= ([NS][EW]|between|(north|south|east|west) of)\b)/gi;
+const COMPASS_WORD_PATTERN = /\b(north|south|east|west)(?= (of|side|entrance|elevator)\b|\))/gi;
+const STREET_NUMBER_PATTERN = /^\d{1,2}(?= St\b| & )/;
+const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
+
 /**
  * Splits the feed's name or description of an entrance into its parts. For example,
  * "Farragut West - NW Corner 18Th & I Sts., NW (Elevator)" has the `location` "18th & I St NW" and
@@ -67,19 +75,16 @@ function removeStationName(text, stationName) {
 }
 
 function cleanStreetWords(text) {
-  return normalizeWords(text.replaceAll('.', '').replace(/\b([2-9])St\b/i, '$1 St'))
+  return normalizeWords(text.replaceAll('.', '').replace(UNSPACED_STREET_PATTERN, '$1 St'))
     .replace(/[A-Za-z]+/g, (word) => STREET_WORD_SPELLINGS.get(word.toLowerCase()) ?? word)
-    .replace(/\b(\w+) \1\b/g, '$1')
-    .replace(/,(?= ([NS][EW]|between|(north|south|east|west) of)\b)/gi, '')
-    .replace(/\b(north|south|east|west)(?= (of|side|entrance|elevator)\b|\))/gi, toLowerCase)
-    .replace(/^(\d{1,2})(?= St\b| & )/, (_, number) => formatOrdinal(Number(number)));
-}
-
-function toLowerCase(text) {
-  return text.toLowerCase();
+    .replace(REPEATED_WORD_PATTERN, '$1')
+    .replace(REDUNDANT_COMMA_PATTERN, '')
+    .replace(COMPASS_WORD_PATTERN, (word) => word.toLowerCase())
+    .replace(STREET_NUMBER_PATTERN, (number) => formatOrdinal(Number(number)));
 }
 
 function formatOrdinal(number) {
   const isTeen = number >= 11 && number <= 13;
-  return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
+  const suffix = isTeen ? 'th' : (ORDINAL_SUFFIXES[number % 10] ?? 'th');
+  return `${number}${suffix}`;
 }
