@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { NEARBY_TARGET } from './domain/launchTarget';
-import { useAppFonts } from './hooks/useAppFonts';
 import { useLaunch } from './hooks/useLaunch';
 import { ServicesContext } from './hooks/useServices';
 import { TickerProvider } from './hooks/useTicker';
@@ -16,9 +15,8 @@ import { refreshScheduleIfDue } from './store/scheduleRefresh';
 /** Renders nothing, so that the splash screen stays, until fonts and stored data are loaded. */
 export function App({ services }) {
   const launch = useLaunch(services);
-  const areFontsReady = useAppFonts();
 
-  if (!launch || !areFontsReady) return null;
+  if (!launch) return null;
   return <LaunchedApp services={services} store={launch.store} launchTarget={launch.target} />;
 }
 

@@ -1,6 +1,7 @@
+import { useFonts } from 'expo-font';
 import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useAppFonts } from '../../src/hooks/useAppFonts';
+import { FONT_FILES } from '../../src/config/fonts';
 import { usePalette } from '../../src/hooks/usePalette';
 import { ErrorScreen } from '../../src/screens/ErrorScreen';
 
@@ -19,7 +20,8 @@ function Splash() {
 
 /** After a real render failure, the development error overlay would cover this screen. */
 function RenderFailure() {
-  if (!useAppFonts()) return null;
+  const [areFontsLoaded] = useFonts(FONT_FILES);
+  if (!areFontsLoaded) return null;
   return (
     <SafeAreaProvider>
       <ErrorScreen resetErrorBoundary={() => window.location.assign('/')} />

@@ -21,9 +21,16 @@ export const LineDisc = memo(function LineDisc({ line, size = 22 }) {
   );
 });
 
-export function LineDiscs({ lines, size }) {
+/** Set `isDecorative` inside a control whose own label already names the lines. */
+export function LineDiscs({ lines, size, isDecorative = false }) {
   return (
-    <View accessible role="img" aria-label={describeLines(lines)} style={styles.group}>
+    <View
+      accessible
+      aria-hidden={isDecorative}
+      role="img"
+      aria-label={describeLines(lines)}
+      style={styles.group}
+    >
       {lines.map((line) => (
         <LineDisc key={line.id} line={line} size={size} />
       ))}

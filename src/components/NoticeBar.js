@@ -11,13 +11,13 @@ const TONE_COLORS = {
   warning: { background: 'warningTint', title: 'warning', detail: 'warning' },
 };
 
-/** A tinted banner, which with `onPress` is a button. `lineCount` truncates title and detail. */
+/** A tinted banner, which with `onPress` is a button. `numberOfLines` truncates the texts. */
 export function NoticeBar({
   icon: Icon,
   title,
   detail,
   footnote,
-  lineCount,
+  numberOfLines,
   tone = 'neutral',
   onPress,
 }) {
@@ -28,11 +28,11 @@ export function NoticeBar({
     <>
       <Icon size={20} color={palette[colors.title]} />
       <View style={styles.text}>
-        <AppText variant="label" color={colors.title} numberOfLines={lineCount}>
+        <AppText variant="label" color={colors.title} numberOfLines={numberOfLines}>
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="secondary" color={colors.detail} numberOfLines={lineCount}>
+          <AppText variant="secondary" color={colors.detail} numberOfLines={numberOfLines}>
             {detail}
           </AppText>
         ) : null}

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     fontFamily: FONTS.regular,
     fontSize: 17,
+    // A focus outline would be cut off by the card's corners.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

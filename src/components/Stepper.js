@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../config/theme';
 import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
@@ -10,6 +10,13 @@ import { IconButton } from './IconButton';
 export function Stepper({ name, value, unit, min, max, step = 1, onChange }) {
   const palette = usePalette();
   const iconProps = { size: 18, color: palette.text };
+
+  function changeBy(delta) {
+    const nextValue = Math.min(max, Math.max(min, value + delta));
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${nextValue} ${unit}`);
+  }
+
   return (
     <View style={[styles.stepper, { backgroundColor: palette.background }]}>
       <IconButton
@@ -18,14 +25,12 @@ export function Stepper({ name, value, unit, min, max, step = 1, onChange }) {
         variant="plain"
         label={`Decrease ${name}`}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeBy(-step)}
       />
       <View
         style={[styles.value, { backgroundColor: palette.raised, boxShadow: palette.cardShadow }]}
       >
-        <AppText variant="label" aria-live="polite">
-          {`${value} ${unit}`}
-        </AppText>
+        <AppText variant="label">{`${value} ${unit}`}</AppText>
       </View>
       <IconButton
         icon={Plus}
@@ -33,7 +38,7 @@ export function Stepper({ name, value, unit, min, max, step = 1, onChange }) {
         variant="plain"
         label={`Increase ${name}`}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeBy(step)}
       />
     </View>
   );

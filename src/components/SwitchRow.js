@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { usePalette } from '../hooks/usePalette';
 import { Row, RowText } from './Row';
 
@@ -8,13 +8,22 @@ export function SwitchRow({ title, detail, value, onChange }) {
     <Row>
       <RowText title={title} detail={detail} />
       <Switch
-        aria-label={title}
+        accessible
+        // Unlike View, Switch does not translate `aria-label` for the native side.
+        accessibilityLabel={title}
+        accessibilityState={{ checked: value }}
         value={value}
         onValueChange={onChange}
-        trackColor={{ false: palette.switchTrack, true: palette.switchActiveTrack }}
+        trackColor={{ false: palette.inactive, true: palette.switchActiveTrack }}
         thumbColor={palette.switchThumb}
+        // Read only by the browser preview.
         activeThumbColor={palette.switchThumb}
+        style={styles.switch}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  switch: { alignSelf: 'center' },
+});

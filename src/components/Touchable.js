@@ -6,6 +6,8 @@ import { playHaptic } from './haptics';
 const PRESSED_SCALE = 0.975;
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.35;
+// Long enough that a touch which starts a scroll shows no feedback.
+const PRESS_DELAY_MS = 60;
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -36,6 +38,7 @@ export function Touchable({
     <AnimatedPressable
       role="button"
       disabled={disabled}
+      unstable_pressDelay={PRESS_DELAY_MS}
       onPress={handlePress}
       onPressIn={() => isPressed.set(true)}
       onPressOut={() => isPressed.set(false)}

@@ -1,35 +1,27 @@
+import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
-import { getLaunchTarget } from '../domain/launchTarget';
+import { FONT_FILES } from '../config/fonts';
+import { resolveLaunchTarget } from '../navigation/resolveLaunchTarget';
 import { createAppStore } from '../store/createAppStore';
-import { selectLastViewed } from '../store/lastViewed';
-import { selectNetworkIndex } from '../store/schedule';
 import { startApp } from '../store/startApp';
 
-async function resolveLaunchTarget({ store, services, ready }) {
-  const [url, alertId] = await Promise.all([
-    services.systemLinks.getInitialUrl(),
-    services.notifications.getInitialAlertId(),
-    ready,
-  ]);
-  const state = store.getState();
-  return getLaunchTarget({
-    url,
-    alertId,
-    lastViewed: selectLastViewed(state),
-    networkIndex: selectNetworkIndex(state),
-    deviceTimeMs: services.clock.getTimeMs(),
-  });
+function loadFonts(logger) {
+  // After a failure the app renders in the system font.
+  return loadAsync(FONT_FILES).catch((error) =>
+    logger.warn(`Loading the fonts failed: ${error.message}`),
+  );
 }
 
-/** Starts the store, and returns `{ store, target }` once the first screen is known. */
+/** Starts the store, and returns `{ store, target }` once the first screen can render. */
 export function useLaunch(services) {
   const [launch, setLaunch] = useState(null);
 
   useEffect(() => {
     const { store, persistor } = createAppStore(services);
-    const { ready, stop } = startApp({ store, persistor, services });
+    const app = startApp({ store, persistor, services });
+    const ready = Promise.all([app.ready, loadFonts(services.logger)]);
     resolveLaunchTarget({ store, services, ready }).then((target) => setLaunch({ store, target }));
-    return stop;
+    return app.stop;
   }, [services]);
 
   return launch;

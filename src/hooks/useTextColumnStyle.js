@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 // The width of the longest word of a station name, at the normal text size.
-const MIN_TEXT_WIDTH = 92;
+const MIN_TEXT_WIDTH = 90;
 
 /**
  * Returns the style of a row's flexible text. In a row that wraps, large text then moves the next
@@ -9,5 +9,5 @@ const MIN_TEXT_WIDTH = 92;
  */
 export function useTextColumnStyle() {
   const fontScale = Math.min(useWindowDimensions().fontScale, 2);
-  return { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale };
+  return { flex: 1, minWidth: MIN_TEXT_WIDTH * fontScale };
 }

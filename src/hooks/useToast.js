@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Toast } from '../components/Toast';
 
-const TOAST_DURATION_MS = 6000;
+const TOAST_DURATION_MS = 8000;
 
 const ToastContext = createContext(null);
 

@@ -8,10 +8,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useDispatch } from 'react-redux';
 import { PALETTES } from '../config/theme';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StationScreen } from '../screens/StationScreen';
 import { TrainScreen } from '../screens/TrainScreen';
+import { setVisibleStation } from '../store/lifecycle';
 import { HomeTabs } from './HomeTabs';
 import { getInitialState } from './targetRoutes';
 import { useExternalNavigation } from './useExternalNavigation';
@@ -26,15 +28,25 @@ const LIGHT_THEME = createNavigationTheme(DefaultTheme, PALETTES.light);
 const DARK_THEME = createNavigationTheme(DarkTheme, PALETTES.dark);
 
 export function AppNavigator({ initialTarget }) {
+  const dispatch = useDispatch();
   const navigationRef = useNavigationContainerRef();
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const animation = useReducedMotion() ? 'fade' : 'default';
   useExternalNavigation(navigationRef);
 
+  // A Train screen counts as the station that it was opened from.
+  function reportVisibleStation() {
+    const { name, params } = navigationRef.getCurrentRoute();
+    const showsStation = name === 'Station' || name === 'Train';
+    dispatch(setVisibleStation((showsStation && params.stationId) || null));
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      onReady={reportVisibleStation}
+      onStateChange={reportVisibleStation}
       initialState={getInitialState(initialTarget)}
     >
       <StatusBar style="auto" />

@@ -1,8 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 
-/** `focus` is a new object each time, so that the Alerts tab reacts to a repeated request. */
-export function getAlertTabParams(alertId) {
-  return { screen: 'Alerts', params: { focus: { alertId } } };
+export function getAlertTabParams(alertId, stationId) {
+  return { screen: 'Alerts', params: { alertId, stationId } };
 }
 
 /** Returns the navigation state of the first frame for a target of `getLaunchTarget`. */
@@ -29,4 +28,12 @@ export function openTarget(navigation, target) {
   }
   const params = target.type === 'alert' ? getAlertTabParams(target.alertId) : { screen: 'Nearby' };
   navigation.dispatch(StackActions.popTo('Tabs', params));
+}
+
+/** Like `openTarget`, but keeps a Train screen that was opened from the target station. */
+export function resumeTarget(navigation, target) {
+  const { name, params } = navigation.getCurrentRoute();
+  const isOnTrainOfStation =
+    name === 'Train' && target.type === 'station' && params.stationId === target.stationId;
+  if (!isOnTrainOfStation) openTarget(navigation, target);
 }

@@ -6,7 +6,7 @@ import { selectLastViewed } from '../store/lastViewed';
 import { selectResumeCount } from '../store/lifecycle';
 import { selectNetworkIndex } from '../store/schedule';
 import { watchSelector } from '../store/watchSelector';
-import { openTarget } from './targetRoutes';
+import { openTarget, resumeTarget } from './targetRoutes';
 
 /** Navigates on a link, a pressed notification, and a return from the background. */
 export function useExternalNavigation(navigationRef) {
@@ -20,7 +20,7 @@ export function useExternalNavigation(navigationRef) {
         networkIndex: selectNetworkIndex(store.getState()),
         deviceTimeMs: clock.getTimeMs(),
       });
-      openTarget(navigationRef, target);
+      resumeTarget(navigationRef, target);
     }
 
     function handleUrl(url) {

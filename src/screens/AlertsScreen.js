@@ -7,26 +7,25 @@ import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { selectAlertFeed } from '../store/feeds';
 import { AlertCard } from './alerts/AlertCard';
 import { AlertListStatus } from './alerts/AlertListStatus';
+import { BackToStationButton } from './alerts/BackToStationButton';
 import { FeedAge } from './shared/FeedAge';
 import { listStyles } from './shared/listStyles';
 import { TabLayout } from './shared/TabLayout';
 
+/** The params `alertId` and `stationId` name an alert to open, and the station that it came from. */
 export function AlertsScreen({ navigation, route }) {
+  const { alertId, stationId } = route.params ?? {};
   const { status, active, upcoming } = useAlertList();
   const scrollRef = useTabScrollRef();
   const refreshProps = usePullToRefresh();
-  const focus = route.params?.focus;
+  const requestedAlert = [...active, ...upcoming].find((alert) => alert.ids.includes(alertId));
 
-  useEffect(
-    () => navigation.addListener('blur', () => navigation.setParams({ focus: undefined })),
-    [navigation],
-  );
+  useEffect(() => navigation.addListener('blur', () => navigation.replaceParams({})), [navigation]);
 
-  function isFocused(alert) {
-    return alert.ids.includes(focus?.alertId);
+  // The key mounts the requested card again, so that it starts expanded and reports its layout.
+  function getCardKey(alert) {
+    return alert === requestedAlert ? `requested:${alert.id}` : alert.id;
   }
-
-  const hasFocusEnded = Boolean(focus) && ![...active, ...upcoming].some(isFocused);
 
   return (
     <TabLayout title="Alerts" subtitle={<FeedAge selectFeed={selectAlertFeed} />}>
@@ -39,31 +38,26 @@ export function AlertsScreen({ navigation, route }) {
           status={status}
           activeCount={active.length}
           upcomingCount={upcoming.length}
-          hasFocusEnded={hasFocusEnded}
+          isRequestedAlertMissing={Boolean(alertId) && !requestedAlert}
           onRetry={refreshProps.onRefresh}
         />
         {active.map((alert) => (
           <AlertCard
-            key={alert.id}
+            key={getCardKey(alert)}
             alert={alert}
-            focus={isFocused(alert) ? focus : undefined}
+            isRequested={alert === requestedAlert}
             onReveal={(y) => scrollRef.current.scrollTo({ y })}
           />
         ))}
         {upcoming.length > 0 && (
           <Section title="Upcoming">
             {upcoming.map((alert) => (
-              <AlertCard
-                key={alert.id}
-                alert={alert}
-                isUpcoming
-                focus={isFocused(alert) ? focus : undefined}
-                onReveal={() => scrollRef.current.scrollToEnd()}
-              />
+              <AlertCard key={getCardKey(alert)} alert={alert} isUpcoming />
             ))}
           </Section>
         )}
       </ScrollView>
+      {stationId && <BackToStationButton stationId={stationId} />}
     </TabLayout>
   );
 }

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -71,40 +71,42 @@ export function AllStationsScreen() {
         lineId={filter.lineId}
         onChange={(lineId) => changeFilter({ lineId })}
       />
-      <FlatList
-        ref={listRef}
-        data={matches}
-        keyExtractor={(station) => station.id}
-        renderItem={renderStation}
-        initialNumToRender={14}
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title="No matching stations"
-            message={
-              lineName
-                ? 'Check the spelling, or try all lines.'
-                : 'Check the spelling, or try part of the name.'
-            }
-          >
-            <Button
-              variant="secondary"
-              label="Show all stations"
-              onPress={() => changeFilter(NO_FILTER)}
-            />
-          </EmptyState>
-        }
-      />
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <FlatList
+          ref={listRef}
+          data={matches}
+          keyExtractor={(station) => station.id}
+          renderItem={renderStation}
+          initialNumToRender={14}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={
+            <EmptyState
+              icon={SearchX}
+              title="No matching stations"
+              message={
+                lineName
+                  ? 'Check the spelling, or try all lines.'
+                  : 'Check the spelling, or try part of the name.'
+              }
+            >
+              <Button
+                variant="secondary"
+                label="Show all stations"
+                onPress={() => changeFilter(NO_FILTER)}
+              />
+            </EmptyState>
+          }
+        />
+      </KeyboardAvoidingView>
     </TabLayout>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  results: { flex: 1 },
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   cardEnd: { paddingBottom: SPACE.sm },
 });

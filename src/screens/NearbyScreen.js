@@ -4,7 +4,7 @@ import { RefreshControl, ScrollView } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useTabScrollRef } from '../hooks/useTabScrollRef';
-import { refreshLocation, requestLocation, selectLocation } from '../store/location';
+import { requestLocation, selectLocation } from '../store/location';
 import { LocationStatus } from './nearby/LocationStatus';
 import { NearbyStations } from './nearby/NearbyStations';
 import { FeedAge } from './shared/FeedAge';
@@ -15,7 +15,7 @@ export function NearbyScreen() {
   const dispatch = useDispatch();
   const { status, position } = useSelector(selectLocation);
   const scrollRef = useTabScrollRef();
-  const refreshProps = usePullToRefresh(() => dispatch(refreshLocation()));
+  const refreshProps = usePullToRefresh();
 
   useFocusEffect(
     useCallback(() => {

@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../components/EmptyState';
 import { useIsAfterFirstFrame } from '../hooks/useIsAfterFirstFrame';
 import { recordStationView } from '../store/lastViewed';
-import { setVisibleStation } from '../store/lifecycle';
 import { refreshLocation } from '../store/location';
 import { selectNetworkIndex } from '../store/schedule';
 import { OfflineNotice } from './shared/OfflineNotice';
@@ -26,9 +25,7 @@ function StationDetail({ station }) {
   useFocusEffect(
     useCallback(() => {
       dispatch(recordStationView(station.id));
-      dispatch(setVisibleStation(station.id));
       dispatch(refreshLocation());
-      return () => dispatch(setVisibleStation(null));
     }, [dispatch, station.id]),
   );
 

@@ -1,17 +1,21 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/createFakeServices';
+import { createFakeAppState } from '../../../dev/fakeAppState';
 import { buildAlert } from '../../../dev/feedFixtures';
 import { createCannedSource } from '../../../dev/feedSources';
 import { App } from '../../App';
 import { MINUTE_MS } from '../../config/limits';
 import { buildGlenmontTrip, createTripSource, METRO_CENTER_LINK } from '../support/appFixtures';
 import {
+  advanceTime,
   getButtonLabels,
   killApp,
   openTab,
   press,
   queryHeading,
   renderApp,
+  renderWithServices,
+  runAction,
   skipTime,
 } from '../support/renderApp';
 
@@ -80,6 +84,52 @@ test('a launch from a notification opens its alert expanded', async () => {
   await renderApp({ source: createCannedSource({ alerts }), initialAlertId: 'blue-1' });
 
   expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Delays on Blue/);
+});
+
+test('a notification pressed while the splash screen shows opens its alert', async () => {
+  const services = createFakeServices({ source: createCannedSource({ alerts: [buildAlert()] }) });
+  services.storage.setReadMode('slow');
+  await renderWithServices(services);
+
+  await runAction(() => services.notifications.pressAlert('alert-1'));
+  await runAction(() => services.storage.setReadMode('ok'));
+
+  expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Delays on Red/);
+});
+
+test('a launch link that never resolves does not hold the splash screen', async () => {
+  const services = createFakeServices();
+  services.systemLinks.getInitialUrl = () => new Promise(() => {});
+  await renderWithServices(services);
+
+  await advanceTime(1000);
+
+  expect(queryHeading('Nearby')).toBeVisible();
+});
+
+describe('a launch for a background task', () => {
+  async function launchInBackground() {
+    const { services } = await renderApp({ initialUrl: METRO_CENTER_LINK });
+    await killApp(services);
+    skipTime(5 * MINUTE_MS);
+    const appState = createFakeAppState({ state: 'background' });
+    return renderApp({ storage: services.storage, appState });
+  }
+
+  test('does not read the position', async () => {
+    const { services } = await launchInBackground();
+
+    expect(services.location.getReadCount()).toBe(0);
+  });
+
+  test('chooses the first screen only when the rider opens the app', async () => {
+    const { services } = await launchInBackground();
+    skipTime(60 * MINUTE_MS);
+
+    await runAction(services.appState.returnToForeground);
+
+    expect(queryHeading('Nearby')).toBeVisible();
+  });
 });
 
 describe('after a render failure', () => {

@@ -113,3 +113,14 @@ test('a notification pressed in the background opens its alert, not the last vie
 
   expect(screen.getByRole('button', { name: /Delays on Red/, expanded: true })).toBeVisible();
 });
+
+test('a short app switch late in a ride keeps the Train screen', async () => {
+  const source = createTripSource(buildGlenmontTrip(330));
+  const { services } = await renderApp({ source, initialUrl: METRO_CENTER_LINK });
+  await press(/^Red line to Glenmont, 8 cars/);
+  skipTime(15 * MINUTE_MS);
+
+  await switchApps(services, 5000);
+
+  expect(queryHeading('Train')).toBeVisible();
+});

@@ -9,6 +9,8 @@ import {
   queryHeading,
   renderApp,
   renderWithServices,
+  runAction,
+  skipTime,
   TEST_START_MS,
 } from '../support/renderApp';
 
@@ -94,4 +96,34 @@ test('a notification whose alert has ended says so', async () => {
   });
 
   expect(screen.getByText('The alert that you opened has ended.')).toBeVisible();
+});
+
+describe('while the first request after a return is pending', () => {
+  async function leaveWithSlowFeed(alerts) {
+    const services = await openAlerts(alerts);
+    await runAction(services.appState.goToBackground);
+    services.transitFeed.setMode('slow');
+    return services;
+  }
+
+  test('a notification for an alert that is not cached gives no all-clear', async () => {
+    const { appState, notifications } = await leaveWithSlowFeed([]);
+
+    await runAction(() => notifications.pressAlert('new-alert'));
+    await runAction(appState.returnToForeground);
+
+    expect(screen.queryByText('No reported disruptions.')).toBeNull();
+    expect(screen.getAllByRole('progressbar')).toHaveLength(2);
+  });
+
+  test('cached alerts show without a skeleton', async () => {
+    const { appState } = await leaveWithSlowFeed([buildAlert()]);
+    skipTime(HOUR_MS / 10);
+
+    await runAction(appState.returnToForeground);
+    await openTab('Alerts');
+
+    expect(screen.getByText('Delays on Red')).toBeVisible();
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
 });

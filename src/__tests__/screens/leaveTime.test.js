@@ -7,7 +7,15 @@ import {
   METRO_CENTER,
   METRO_CENTER_LINK,
 } from '../support/appFixtures';
-import { advanceTime, killApp, press, renderApp, runAction } from '../support/renderApp';
+import { pullToRefresh } from '../support/gestures';
+import {
+  advanceTime,
+  killApp,
+  press,
+  queryHeading,
+  renderApp,
+  runAction,
+} from '../support/renderApp';
 
 const LEAVE_LINE = /^Leave (now|in \d+ min) for/;
 const TRIPS = [60, 120, 180, 240, 900, 1500].map((seconds) => buildGlenmontTrip(seconds));
@@ -97,4 +105,34 @@ test('step-free advice warns of an elevator that is out', async () => {
   expect(screen.getByRole('button', { name: LEAVE_LINE })).toHaveTextContent(
     /1 elevator out at this station/,
   );
+});
+
+test('pull to refresh renews an expired position', async () => {
+  await openMetroCenter();
+  await advanceTime(302000);
+
+  await pullToRefresh(queryHeading('Metro Center'));
+
+  expect(screen.getByText(LEAVE_LINE)).toBeVisible();
+});
+
+test('the line stays hidden on a return to data that was offline', async () => {
+  const { services } = await openWithSavedMinutes(10);
+  services.transitFeed.setMode('slow');
+  await advanceTime(28000);
+
+  await runAction(services.appState.goToBackground);
+  await runAction(services.appState.returnToForeground);
+
+  expect(screen.getByText(/^Offline – times from/)).toBeVisible();
+  expect(screen.queryByText(LEAVE_LINE)).toBeNull();
+});
+
+test('a failed read of the position keeps the advice from a recent one', async () => {
+  const { services } = await openMetroCenter();
+  services.location.setMode('failed');
+
+  await pullToRefresh(queryHeading('Metro Center'));
+
+  expect(screen.getByText(LEAVE_LINE)).toBeVisible();
 });

@@ -96,6 +96,15 @@ describe('alert banner', () => {
     expect(screen.getByRole('button', { name: /Delays on Red/, expanded: true })).toBeVisible();
   });
 
+  test('leaves a way back to the station', async () => {
+    await openMetroCenter({ source: createCannedSource({ alerts: [buildAlert()] }) });
+    await press(/Delays on Red/);
+
+    await press('Back to Metro Center');
+
+    expect(queryHeading('Metro Center')).toBeVisible();
+  });
+
   test('counts the further alerts', async () => {
     const alerts = [buildAlert(), buildAlert({ id: 'alert-2', lineIds: ['BLUE'] })];
 

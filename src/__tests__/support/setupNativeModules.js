@@ -14,3 +14,9 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   measure: () => ({ pageX: 0 }),
 }));
+
+// jest-expo's mock of this native module lacks its Android method.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));

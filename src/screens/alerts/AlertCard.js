@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -13,6 +13,7 @@ import { LineDiscs } from '../../components/LineDisc';
 import { LineStripe } from '../../components/LineStripe';
 import { Row } from '../../components/Row';
 import { SPACE } from '../../config/theme';
+import { describeLines } from '../../domain/accessibilityLabels';
 import { getAlertTitle } from '../../domain/alerts';
 import { formatPeriod } from '../../domain/format';
 import { useClockFormat } from '../../hooks/useClockFormat';
@@ -23,45 +24,41 @@ import { selectNetworkIndex } from '../../store/schedule';
 
 const COLLAPSED_LINE_COUNT = 2;
 
-/** Each new `focus` object expands the card and calls `onReveal` with its vertical offset. */
-export function AlertCard({ alert, isUpcoming = false, focus, onReveal }) {
+/** A card that mounts with `isRequested` starts expanded, and calls `onReveal` with its offset. */
+export function AlertCard({ alert, isUpcoming = false, isRequested = false, onReveal }) {
   const dispatch = useDispatch();
   const networkIndex = useSelector(selectNetworkIndex);
   const lines = useLines(alert.lineIds);
   const clockFormat = useClockFormat();
   const period = useLiveValue((nowMs) => formatPeriod(alert, nowMs, clockFormat));
-  const [offsetY, setOffsetY] = useState(null);
+  const [isExpanded, setIsExpanded] = useState(isRequested);
+  const shouldRevealRef = useRef(isRequested);
 
-  // The rider's last toggle holds until another focus request replaces the one it was made under.
-  const [toggle, setToggle] = useState(null);
-  const isExpanded = toggle && toggle.focus === focus ? toggle.isExpanded : Boolean(focus);
+  function handleLayout({ nativeEvent }) {
+    if (shouldRevealRef.current) onReveal(nativeEvent.layout.y - SPACE.xs);
+    shouldRevealRef.current = false;
+  }
 
-  const revealCard = useEffectEvent(() => onReveal(offsetY - SPACE.xs));
-  const isMeasured = offsetY !== null;
-  useEffect(() => {
-    if (focus && isMeasured) revealCard();
-  }, [focus, isMeasured]);
-
-  const lineCount = isExpanded ? undefined : COLLAPSED_LINE_COUNT;
+  const numberOfLines = isExpanded ? undefined : COLLAPSED_LINE_COUNT;
   const hasDescription = alert.description !== '' && alert.description !== alert.header;
   const stationNames = alert.stationIds.map((id) => networkIndex.stationsById.get(id).name);
 
   return (
-    <Card onLayout={({ nativeEvent }) => setOffsetY(nativeEvent.layout.y)}>
+    <Card onLayout={handleLayout}>
       <LineStripe lines={lines} />
       <Row
         aria-expanded={isExpanded}
-        onPress={() => setToggle({ focus, isExpanded: !isExpanded })}
+        accessibilityHint={lines.length > 0 ? describeLines(lines) : undefined}
+        onPress={() => setIsExpanded(!isExpanded)}
         style={styles.summary}
       >
         <View style={styles.topRow}>
-          {lines.length > 0 && <LineDiscs lines={lines} size={24} />}
-          <View style={styles.spacer} />
+          <LineDiscs isDecorative lines={lines} size={24} />
           <ExpandIndicator isExpanded={isExpanded} />
         </View>
         <AppText variant="cardTitle">{getAlertTitle(alert, networkIndex)}</AppText>
         {hasDescription && (
-          <AppText color={isExpanded ? 'text' : 'secondaryText'} numberOfLines={lineCount}>
+          <AppText color={isExpanded ? 'text' : 'secondaryText'} numberOfLines={numberOfLines}>
             {alert.description}
           </AppText>
         )}
@@ -94,7 +91,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.lg,
   },
-  topRow: { flexDirection: 'row', alignItems: 'center' },
-  spacer: { flex: 1 },
+  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   link: { marginHorizontal: SPACE.lg, marginBottom: SPACE.lg },
 });

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeBar } from '../../components/NoticeBar';
 import { AlertCardSkeleton } from '../../components/Skeleton';
+import { selectAlertFeed } from '../../store/feeds';
 import { selectSettings } from '../../store/settings';
 
 const UNCHECKED_TITLE = 'Couldn’t check for alerts';
@@ -30,10 +31,20 @@ function NoAlerts() {
 }
 
 /** What precedes the alert cards, or replaces them when there are none. */
-export function AlertListStatus({ status, activeCount, upcomingCount, hasFocusEnded, onRetry }) {
+export function AlertListStatus({
+  status,
+  activeCount,
+  upcomingCount,
+  isRequestedAlertMissing,
+  onRetry,
+}) {
+  const { connection } = useSelector(selectAlertFeed);
   const isEmpty = activeCount + upcomingCount === 0;
 
-  if (status === 'loading') {
+  // A notification can name an alert that is newer than the cached list.
+  const isAwaitingAlert = isRequestedAlertMissing && connection === 'pending';
+
+  if (isEmpty && (status === 'loading' || isAwaitingAlert)) {
     return (
       <>
         <AlertCardSkeleton />
@@ -41,6 +52,7 @@ export function AlertListStatus({ status, activeCount, upcomingCount, hasFocusEn
       </>
     );
   }
+  if (status === 'loading' || isAwaitingAlert) return null;
   if (status === 'unchecked' && isEmpty) {
     return (
       <EmptyState
@@ -58,7 +70,7 @@ export function AlertListStatus({ status, activeCount, upcomingCount, hasFocusEn
   if (isEmpty) return <NoAlerts />;
   if (activeCount === 0)
     return <NoticeBar tone="accent" icon={CircleCheck} title={NO_ALERTS_TITLE} />;
-  if (hasFocusEnded) {
+  if (isRequestedAlertMissing) {
     return <NoticeBar icon={CircleCheck} title="The alert that you opened has ended." />;
   }
   return null;

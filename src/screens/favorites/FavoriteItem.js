@@ -43,21 +43,21 @@ export function FavoriteItem({ favorite, index, favoriteCount }) {
   }
 
   const actions = [
-    index > 0 && { name: 'moveUp', label: 'Move up', run: () => moveTo(index - 1) },
+    index > 0 && { name: 'moveUp', label: 'Move up', handleAction: () => moveTo(index - 1) },
     index < favoriteCount - 1 && {
       name: 'moveDown',
       label: 'Move down',
-      run: () => moveTo(index + 1),
+      handleAction: () => moveTo(index + 1),
     },
-    { name: 'remove', label: 'Remove', run: removeWithUndo },
+    { name: 'remove', label: 'Remove', handleAction: removeWithUndo },
   ].filter(Boolean);
 
   const gestureProps = {
     onLongPress: handleLongPress,
     delayLongPress: DRAG_DELAY_MS,
-    accessibilityActions: actions.map(({ run, ...action }) => action),
+    accessibilityActions: actions.map(({ handleAction, ...action }) => action),
     onAccessibilityAction: ({ nativeEvent }) =>
-      actions.find((action) => action.name === nativeEvent.actionName).run(),
+      actions.find((action) => action.name === nativeEvent.actionName).handleAction(),
   };
 
   return (

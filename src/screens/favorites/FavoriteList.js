@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
@@ -54,12 +54,12 @@ export function FavoriteList({ favorites }) {
       initialNumToRender={5}
       refreshControl={<RefreshControl {...refreshProps} enabled={canRefresh} />}
       ListHeaderComponent={
-        <View style={styles.notices}>
+        <>
           <StorageNotice />
           <FeedNotice />
-          <View />
-        </View>
+        </>
       }
+      ListHeaderComponentStyle={styles.notices}
       ListFooterComponent={
         <AppText variant="secondary" color="secondaryText" style={styles.hint}>
           Hold and drag to reorder. Swipe left to remove.
@@ -70,6 +70,6 @@ export function FavoriteList({ favorites }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  notices: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   hint: { padding: SPACE.lg, paddingTop: SPACE.sm, textAlign: 'center' },
 });

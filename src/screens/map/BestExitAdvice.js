@@ -6,12 +6,12 @@ import { selectNetworkIndex } from '../../store/schedule';
 import { selectSettings } from '../../store/settings';
 import { ExitDetails } from './ExitDetails';
 
-function describeDistance({ distanceMeters, runnerUp }, units) {
+function describeDistance({ distanceMeters, nextExit }, units) {
   const distance = `${formatDistanceLabel(distanceMeters, units)} from your pin`;
-  if (!runnerUp) return distance;
-  const { signLetter } = runnerUp.entrance;
-  const advantage = formatDistanceLabel(runnerUp.extraMeters, units);
-  return `${distance} · ${advantage} closer than ${signLetter ?? 'the next exit'}`;
+  if (!nextExit) return distance;
+  const { signLetter } = nextExit.entrance;
+  const extraDistance = formatDistanceLabel(nextExit.extraMeters, units);
+  return `${distance} · ${extraDistance} closer than ${signLetter ?? 'the next exit'}`;
 }
 
 /** Answers the question that the rider asked at `station` when another station is nearer. */

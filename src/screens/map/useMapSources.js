@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { getTrainPositions, indexTrack } from '../../domain/trainPositions';
+import { indexTrack } from '../../domain/track';
+import { getTrainPositions } from '../../domain/trainPositions';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { useGeometry } from '../../hooks/useScheduleData';
 import { createEntranceSource } from '../../map/sources/entranceSource';

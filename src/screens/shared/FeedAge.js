@@ -26,9 +26,7 @@ export function FeedAge({ selectFeed = selectTripFeed }) {
   const { isLive, text } = useLiveValue((nowMs) => describeFeed(feed, nowMs));
   return (
     <View style={styles.age}>
-      <View
-        style={[styles.dot, { backgroundColor: isLive ? palette.live : palette.switchTrack }]}
-      />
+      <View style={[styles.dot, { backgroundColor: isLive ? palette.live : palette.inactive }]} />
       <AppText variant="secondary" color="secondaryText" maxFontSizeMultiplier={1.5}>
         {text}
       </AppText>

@@ -15,12 +15,12 @@ export function SavedMinutesEditor({ station }) {
   const dispatch = useDispatch();
   const savedMinutes = useSelector(selectSettings).savedMinutesByStationId[station.id];
   const currentSeconds = useTimeToPlatform(station)?.totalSeconds ?? DEFAULT_SECONDS;
-  const [minutes, setMinutes] = useState(
-    Math.min(SAVED_MINUTES.max, Math.ceil(currentSeconds / 60)),
-  );
+  const [draftMinutes, setDraftMinutes] = useState(null);
+  const minutes = draftMinutes ?? Math.min(SAVED_MINUTES.max, Math.ceil(currentSeconds / 60));
 
   function saveMinutes(value) {
     dispatch(saveStationMinutes({ stationId: station.id, minutes: value }));
+    setDraftMinutes(null);
   }
 
   return (
@@ -32,7 +32,7 @@ export function SavedMinutesEditor({ station }) {
           min={SAVED_MINUTES.min}
           max={SAVED_MINUTES.max}
           value={minutes}
-          onChange={setMinutes}
+          onChange={setDraftMinutes}
         />
       </ControlRow>
       <View style={styles.actions}>

@@ -22,8 +22,8 @@ export function StationAlerts({ station }) {
       title={getAlertTitle(alert, networkIndex)}
       detail={alert.description}
       footnote={otherAlerts.length > 0 && `+${formatCount(otherAlerts.length, 'more alert')} here`}
-      lineCount={2}
-      onPress={() => navigation.popTo('Tabs', getAlertTabParams(alert.id))}
+      numberOfLines={2}
+      onPress={() => navigation.popTo('Tabs', getAlertTabParams(alert.id, station.id))}
     />
   );
 }

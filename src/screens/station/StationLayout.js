@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -62,6 +62,7 @@ export function StationLayout({ station, children }) {
             {...refreshProps}
             tintColor={palette.onHeader}
             progressViewOffset={insets.top}
+            style={styles.refreshControl}
           />
         }
         contentContainerStyle={[styles.scrollContent, contentColor]}
@@ -92,6 +93,8 @@ const styles = StyleSheet.create({
   },
   barBackdrop: { position: 'absolute', inset: 0 },
   barTitle: { flex: 1 },
+  // iOS would otherwise draw the spinner behind the header.
+  refreshControl: { zIndex: Platform.select({ ios: 1 }) },
   scrollContent: { flexGrow: 1 },
   content: { paddingTop: SPACE.md },
 });

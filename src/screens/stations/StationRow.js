@@ -14,7 +14,7 @@ import { useLines } from '../../hooks/useLines';
 import { usePalette } from '../../hooks/usePalette';
 import { selectIsFavorite } from '../../store/favorites';
 
-/** One slice of a card, so that the list can render a long card a few rows at a time. */
+/** One segment of a card, so that the list can render a long card a few rows at a time. */
 export const StationRow = memo(function StationRow({ station, isFirst, isLast }) {
   const navigation = useNavigation();
   const palette = usePalette();
@@ -29,7 +29,7 @@ export const StationRow = memo(function StationRow({ station, isFirst, isLast })
   return (
     <View
       style={[
-        styles.slice,
+        styles.segment,
         isFirst && styles.first,
         isLast && styles.last,
         { backgroundColor: palette.surface },
@@ -47,9 +47,7 @@ export const StationRow = memo(function StationRow({ station, isFirst, isLast })
           </AppText>
           {isFavorite && <StarIcon isFilled size={16} color={palette.favorite} />}
         </View>
-        <View importantForAccessibility="no-hide-descendants">
-          <LineDiscs lines={lines} />
-        </View>
+        <LineDiscs isDecorative lines={lines} />
         <ChevronRight size={18} color={palette.secondaryText} />
       </Row>
     </View>
@@ -57,7 +55,7 @@ export const StationRow = memo(function StationRow({ station, isFirst, isLast })
 });
 
 const styles = StyleSheet.create({
-  slice: { borderCurve: 'continuous', overflow: 'hidden' },
+  segment: { borderCurve: 'continuous', overflow: 'hidden' },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   row: { gap: SPACE.sm, paddingRight: SPACE.md },

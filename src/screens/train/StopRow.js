@@ -42,7 +42,7 @@ export const StopRow = memo(function StopRow({
   ];
 
   const servedColor = isRiderStation ? palette.text : line.colorHex;
-  const markerColor = isSkipped ? palette.switchTrack : servedColor;
+  const markerColor = isSkipped ? palette.inactive : servedColor;
   const trackStyle = { backgroundColor: line.colorHex };
 
   return (
@@ -58,7 +58,7 @@ export const StopRow = memo(function StopRow({
       >
         {time ?? '–'}
       </AppText>
-      <View style={styles.rail}>
+      <View style={styles.trackColumn}>
         <View style={[styles.track, hasTrackAbove && trackStyle]} />
         <View style={[styles.track, hasTrackBelow && trackStyle]} />
         <View
@@ -69,7 +69,7 @@ export const StopRow = memo(function StopRow({
           ]}
         />
       </View>
-      <View importantForAccessibility="no-hide-descendants" style={styles.station}>
+      <View style={styles.station}>
         <AppText
           variant={isRiderStation ? 'rowTitle' : 'row'}
           color={isSkipped ? 'secondaryText' : 'text'}
@@ -82,7 +82,7 @@ export const StopRow = memo(function StopRow({
             Skipped
           </AppText>
         )}
-        {transferLines.length > 0 && <LineDiscs lines={transferLines} size={20} />}
+        {transferLines.length > 0 && <LineDiscs isDecorative lines={transferLines} size={20} />}
       </View>
     </Row>
   );
@@ -90,7 +90,7 @@ export const StopRow = memo(function StopRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.sm, paddingVertical: 0 },
-  rail: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: 18 },
+  trackColumn: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: 18 },
   track: { flex: 1, width: 6 },
   marker: {
     position: 'absolute',
