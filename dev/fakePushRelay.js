@@ -13,9 +13,8 @@ const ALERT_DEFAULTS = {
   header: 'Delays',
   description: '',
   url: null,
-  stationIds: [],
   effect: 'DELAY',
-  periods: [{ startMs: null, endMs: null }],
+  periods: [{ startMs: null, endMs: null, stationIds: [] }],
 };
 
 /**

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../src/config/limits';
 import timetable from '../src/data/timetable.generated.json';
-import { getScheduledTrips } from '../src/domain/timetable';
 import { buildTrip } from './feedFixtures';
+import { getScheduledTrips } from './scheduledTrips';
 
 const LOOKAHEAD_MS = 40 * MINUTE_MS;
 const ASSIGNMENT_LEAD_MS = 5 * MINUTE_MS;

@@ -11,6 +11,7 @@ export const PUSH_RELAY_TIMEOUT_MS = 10 * SECOND_MS;
 
 export const MAX_FEED_AGE_MS = 5 * MINUTE_MS;
 export const MAX_LAST_VIEWED_AGE_MS = 10 * MINUTE_MS;
+export const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 export const MAX_SCHEDULE_AGE_MS = 7 * DAY_MS;
 export const OUTAGE_REQUEST_INTERVAL_MS = 10 * MINUTE_MS;
 

@@ -28,6 +28,8 @@ function removeDuplicates(values) {
 function resolveAlert(alert, networkIndex) {
   const lines = alert.isSystemWide ? networkIndex.lines : getLines(networkIndex, alert.routeIds);
   const stations = alert.stopIds.map((stopId) => networkIndex.stationsByStopId.get(stopId));
+  const stationIds = removeDuplicates(stations.filter(Boolean).map((station) => station.id));
+  const periods = alert.periods.length > 0 ? alert.periods : [OPEN_PERIOD];
   const header = alert.header || DEFAULT_HEADERS[alert.effect];
   return {
     id: alert.id,
@@ -36,9 +38,9 @@ function resolveAlert(alert, networkIndex) {
     description: alert.description,
     url: alert.url,
     lineIds: lines.map((line) => line.id),
-    stationIds: removeDuplicates(stations.filter(Boolean).map((station) => station.id)),
     effect: alert.effect,
-    periods: alert.periods.length > 0 ? alert.periods : [OPEN_PERIOD],
+    // Merged alerts can name different stations at different times.
+    periods: periods.map((period) => ({ ...period, stationIds })),
   };
 }
 
@@ -47,7 +49,6 @@ function mergeAlerts(alerts) {
     ...alerts[0],
     ids: alerts.map((alert) => alert.id),
     url: alerts.find((alert) => alert.url)?.url ?? null,
-    stationIds: removeDuplicates(alerts.flatMap((alert) => alert.stationIds)),
     periods: alerts.flatMap((alert) => alert.periods),
   };
 }
@@ -70,19 +71,25 @@ function compareByStart(left, right) {
 }
 
 /**
- * Returns `{ active, upcoming }`, each alert with the `startMs` and `endMs` of its current or next
+ * Returns `{ active, upcoming }`, each alert with the `startMs`, `endMs` and `stationIds` of its current or next
  * period. Active alerts are newest first, upcoming ones soonest first, and ended ones are omitted.
  */
 export function partitionAlerts(alerts, nowMs) {
   const active = [];
   const upcoming = [];
   for (const alert of alerts) {
-    const [period] = alert.periods
+    const periods = alert.periods
       .filter(({ endMs }) => endMs === null || endMs > nowMs)
       .sort(compareByStart);
-    if (!period) continue;
-    const hasStarted = period.startMs === null || period.startMs <= nowMs;
-    (hasStarted ? active : upcoming).push({ ...alert, ...period });
+    if (periods.length === 0) continue;
+    const { startMs, endMs } = periods[0];
+    const listedAtMs = Math.max(startMs ?? 0, nowMs);
+    const stationIds = removeDuplicates(
+      periods
+        .filter((period) => (period.startMs ?? 0) <= listedAtMs)
+        .flatMap((period) => period.stationIds),
+    );
+    (listedAtMs === nowMs ? active : upcoming).push({ ...alert, startMs, endMs, stationIds });
   }
   active.sort((left, right) => compareByStart(right, left));
   upcoming.sort(compareByStart);

@@ -1,7 +1,7 @@
 import { computeDistanceMeters } from './distance';
 
-/** A smaller advantage over the next exit is not worth a mention. */
-const MIN_ADVANTAGE_METERS = 20;
+/** The next exit is not mentioned when it is less than this much farther. */
+const MIN_EXTRA_METERS = 20;
 
 function rankExits(entrances, destination, stepFreeOnly) {
   return entrances
@@ -17,22 +17,22 @@ function isAlternative(entrance, bestEntrance) {
   return entrance.stationId === bestEntrance.stationId && !hasSameSign;
 }
 
-function findRunnerUp(bestExit, otherExits) {
-  const runnerUp = otherExits.find(({ entrance }) => isAlternative(entrance, bestExit.entrance));
-  if (!runnerUp) return null;
-  const extraMeters = runnerUp.distanceMeters - bestExit.distanceMeters;
-  return extraMeters >= MIN_ADVANTAGE_METERS ? { entrance: runnerUp.entrance, extraMeters } : null;
+function findNextExit(bestExit, otherExits) {
+  const nextExit = otherExits.find(({ entrance }) => isAlternative(entrance, bestExit.entrance));
+  if (!nextExit) return null;
+  const extraMeters = nextExit.distanceMeters - bestExit.distanceMeters;
+  return extraMeters >= MIN_EXTRA_METERS ? { entrance: nextExit.entrance, extraMeters } : null;
 }
 
 /**
  * Finds the exit among `entrances` that is closest to `destination` in a straight line. A station
  * is as near as its closest exit, since its platform can be a block or more from the street.
  *
- * Returns `{ status: 'found', entrance, distanceMeters, runnerUp }` or `{ status: 'none' }`.
- * `runnerUp` is the same station's next exit as `{ entrance, extraMeters }`, or null.
+ * Returns `{ status: 'found', entrance, distanceMeters, nextExit }` or `{ status: 'none' }`.
+ * `nextExit` is the same station's next exit as `{ entrance, extraMeters }`, or null.
  */
 export function findBestExit({ entrances, destination, stepFreeOnly }) {
   const [bestExit, ...otherExits] = rankExits(entrances, destination, stepFreeOnly);
   if (!bestExit) return { status: 'none' };
-  return { status: 'found', ...bestExit, runnerUp: findRunnerUp(bestExit, otherExits) };
+  return { status: 'found', ...bestExit, nextExit: findNextExit(bestExit, otherExits) };
 }

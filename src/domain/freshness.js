@@ -10,12 +10,16 @@ export function isWithinAge(timeMs, maxAgeMs, nowMs) {
   return timeMs !== null && Math.abs(nowMs - timeMs) <= maxAgeMs;
 }
 
-/** Returns 'live' or 'offline' while the data may be shown, else 'loading' or 'unavailable'. */
+/**
+ * Returns 'live' or 'offline' while the data may be shown, else 'loading' or 'unavailable'.
+ * `connection` is 'online' or 'offline' once a request has settled since the launch or resume.
+ * Until then it is 'pending', or 'retrying' if the feed was offline before the resume.
+ */
 export function getFeedStatus({ dataTimeMs, connection }, nowMs) {
   if (isWithinAge(dataTimeMs, MAX_FEED_AGE_MS, nowMs)) {
-    return connection === 'offline' ? 'offline' : 'live';
+    return connection === 'offline' || connection === 'retrying' ? 'offline' : 'live';
   }
-  return connection === 'pending' ? 'loading' : 'unavailable';
+  return connection === 'pending' || connection === 'retrying' ? 'loading' : 'unavailable';
 }
 
 export function hasUsableData(feedStatus) {

@@ -1,11 +1,10 @@
-import { MINUTE_MS, NEARBY_RADIUS_METERS, SECOND_MS } from '../config/limits';
+import { MAX_POSITION_AGE_MS, MINUTE_MS, NEARBY_RADIUS_METERS, SECOND_MS } from '../config/limits';
 import { getBoardingsByDirection } from './boardings';
 import { computeDistanceMeters, isApproximate } from './distance';
 import { getFeedStatus, isWithinAge } from './freshness';
 
 const WALK_DETOUR_FACTOR = 1.3;
 const WALK_METERS_PER_SECOND = 1.3;
-const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 // Closer than this, the rider may already be inside the station.
 const MIN_STATION_DISTANCE_METERS = 100;
 

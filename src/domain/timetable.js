@@ -1,33 +1,10 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../config/limits';
+import { MINUTE_MS, SECOND_MS } from '../config/limits';
 import { getServiceDay } from './serviceDays';
 
 const HEADWAY_WINDOW_MS = 30 * MINUTE_MS;
 const MAX_LOOKAHEAD_DAYS = 7;
 // A destination with fewer of a row's trains than this is a yard move, and is not named.
 const MIN_DESTINATION_SHARE = 0.2;
-
-/** Returns the scheduled trips that are under way at some time from `fromMs` to `toMs`. */
-export function getScheduledTrips({ timetable, fromMs, toMs }) {
-  const trips = [];
-  const lastDayOffset = Math.ceil((toMs - fromMs) / DAY_MS) + 1;
-  for (let dayOffset = -1; dayOffset <= lastDayOffset; dayOffset++) {
-    const { date, startMs, runs } = getServiceDay(timetable, fromMs, dayOffset);
-    for (const { patternIndex, startSeconds } of runs) {
-      const { lineId, directionId, stopIds, offsetSeconds } = timetable.patterns[patternIndex];
-      const durationMs = offsetSeconds[offsetSeconds.length - 1] * SECOND_MS;
-      for (const seconds of startSeconds) {
-        const departureMs = startMs + seconds * SECOND_MS;
-        if (departureMs > toMs || departureMs + durationMs < fromMs) continue;
-        const stops = stopIds.map((stopId, index) => ({
-          stopId,
-          timeMs: departureMs + offsetSeconds[index] * SECOND_MS,
-        }));
-        trips.push({ id: `${date}_${patternIndex}_${seconds}`, lineId, directionId, stops });
-      }
-    }
-  }
-  return trips;
-}
 
 /**
  * Returns the first train, last train and current headway of each line and direction. The rows are

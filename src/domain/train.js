@@ -28,7 +28,6 @@ export function getTrain({ tripKey, tripFeed, nowMs }) {
   const hasPassedStop = stops.slice(0, nextIndex).some((stop) => !stop.isSkipped);
   return {
     status: hasPassedStop ? 'running' : 'notStarted',
-    isOffline: feedStatus === 'offline',
     lineId: trip.lineId,
     destination: trip.terminal.name,
     cars: trip.cars,

@@ -2,8 +2,6 @@ import { SECOND_MS } from '../config/limits';
 import { getFeedStatus } from './freshness';
 import { findLeg, locateOnLeg } from './track';
 
-export { indexTrack } from './track';
-
 // The feed gives a stop's arrival until the train has left, and only then its departure.
 const ASSUMED_DWELL_MS = 20 * SECOND_MS;
 

@@ -3,8 +3,6 @@ import * as v from 'valibot';
 import { parseAgencyLocalTime } from '../domain/agencyTime';
 import { assertPayloadSize } from './assertPayloadSize';
 
-const LOCAL_TIME_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-[0-3]\dT[0-2]\d:[0-5]\d:[0-5]\d$/;
-
 const OptionalText = v.fallback(v.pipe(v.string(), v.trim()), '');
 
 // One incident without a station or a unit type fails the payload: dropping it instead could
@@ -29,7 +27,7 @@ function parseLocation(stationName) {
 }
 
 function decodeOutage(incident, index) {
-  const returnTime = incident.EstimatedReturnToService;
+  const returnMs = parseAgencyLocalTime(incident.EstimatedReturnToService);
   return {
     id: `${incident.UnitName}:${index}`,
     stationCode: incident.StationCode,
@@ -37,7 +35,7 @@ function decodeOutage(incident, index) {
     location: parseLocation(incident.StationName),
     description: incident.LocationDescription,
     reason: incident.SymptomDescription,
-    returnMs: LOCAL_TIME_PATTERN.test(returnTime) ? parseAgencyLocalTime(returnTime) : null,
+    returnMs: Number.isNaN(returnMs) ? null : returnMs,
   };
 }
 

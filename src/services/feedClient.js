@@ -79,8 +79,11 @@ export function createFeedClient({ fetch, baseUrl, apiKey, clock, logger }) {
     const nowMs = clock.getTimeMs();
     const headerTimeMs = parseServerTimeMs(response.headers);
     // A response that waited while the app was suspended has a `Date` of unknown age.
-    const isPrompt = isWithinWindow({ startMs: sentAtMs, durationMs: FEED_TIMEOUT_MS }, nowMs);
-    const hasServerTime = headerTimeMs !== null && isPrompt;
+    const isWithinTimeout = isWithinWindow(
+      { startMs: sentAtMs, durationMs: FEED_TIMEOUT_MS },
+      nowMs,
+    );
+    const hasServerTime = headerTimeMs !== null && isWithinTimeout;
     return { bytes, serverTimeMs: hasServerTime ? headerTimeMs + nowMs - respondedAtMs : null };
   }
 

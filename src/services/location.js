@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { SECOND_MS } from '../config/limits';
 
@@ -6,7 +7,8 @@ import { SECOND_MS } from '../config/limits';
 const LAST_KNOWN_OPTIONS = { maxAge: 30 * SECOND_MS, requiredAccuracy: 100 };
 
 const CURRENT_OPTIONS = {
-  accuracy: Location.Accuracy.Balanced,
+  // Android's Balanced never uses GPS, and iOS's High can wait past the timeout indoors.
+  accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
   // On Android that dialog backgrounds the app, and each return from it would open another.
   mayShowUserSettingsDialog: false,
 };

@@ -14,6 +14,22 @@ const station = v.object({
   directionGroups: v.array(directionGroup),
 });
 
+// Long arrays are not checked item by item, which would cost a frame.
+const longArray = v.custom(Array.isArray);
+const segment = v.object({
+  fromStationId: v.string(),
+  toStationId: v.string(),
+  lineIds: ids,
+  coordinates: longArray,
+});
+const pattern = v.object({
+  lineId: v.string(),
+  stopIds: longArray,
+  offsetSeconds: longArray,
+  noPickupIndexes: longArray,
+});
+const service = v.object({ addedDates: longArray, removedDates: longArray, runs: longArray });
+
 const SCHEMAS_BY_PART = {
   network: v.object({
     feedDate: v.pipe(v.string(), v.isoDate()),
@@ -21,8 +37,13 @@ const SCHEMAS_BY_PART = {
     stations: v.pipe(v.array(station), v.nonEmpty()),
     entrances: v.array(v.object({ ...namedPoint, stationId: v.string() })),
   }),
-  geometry: v.object({ segments: v.array(v.unknown()) }),
-  timetable: v.object({}),
+  geometry: v.object({ segments: v.array(segment) }),
+  timetable: v.object({
+    startDate: v.string(),
+    endDate: v.string(),
+    patterns: v.array(pattern),
+    services: v.array(service),
+  }),
 };
 
 function getFileName(generation, part) {

@@ -14,6 +14,12 @@ const BUNDLED_LOADERS = {
   timetable: () => require('../data/timetable.generated.json'),
 };
 
+// Stand in for an invalid stored part. The bundled one has the ids of another network.
+const EMPTY_PARTS = {
+  geometry: { segments: [] },
+  timetable: { startDate: '', endDate: '', patterns: [], services: [] },
+};
+
 function isOlderThanBundled(network) {
   return network.feedDate < BUNDLED_LOADERS.network().feedDate;
 }
@@ -53,12 +59,12 @@ export function createScheduleRepository({ files, logger }) {
     );
     // The next launch then starts from the bundled schedule and downloads a new one.
     if (!data) runOrWarn('discard the schedule', () => invalidateGeneration(files, generation));
-    return data;
+    return data ?? EMPTY_PARTS[part];
   }
 
   function getPart(part) {
     const { generation } = getCurrent();
-    current[part] ??= (generation && readStoredPart(generation, part)) || BUNDLED_LOADERS[part]();
+    current[part] ??= generation === 0 ? BUNDLED_LOADERS[part]() : readStoredPart(generation, part);
     return current[part];
   }
 

@@ -25,6 +25,12 @@ function supersedeRequests(feed, connection) {
   feed.connection = connection;
 }
 
+// Data that was offline stays offline until a request succeeds.
+function getConnectionOnResume({ connection }, isConnected) {
+  if (!isConnected) return 'offline';
+  return connection === 'offline' || connection === 'retrying' ? 'retrying' : 'pending';
+}
+
 export function createFeedReducer(kind) {
   const matchKind = (actionCreator) => (action) =>
     actionCreator.match(action) && action.payload.kind === kind;
@@ -37,7 +43,7 @@ export function createFeedReducer(kind) {
         if (isPolled && !isConnected) supersedeRequests(feed, 'offline');
       })
       .addCase(resumePolling, (feed, { payload: { isConnected } }) => {
-        if (isPolled) supersedeRequests(feed, isConnected ? 'pending' : 'offline');
+        if (isPolled) supersedeRequests(feed, getConnectionOnResume(feed, isConnected));
       })
       .addCase(clearFeedCaches, (feed) => {
         feed.cache = null;

@@ -12,6 +12,9 @@ import {
 } from './feeds';
 import { selectIsForeground } from './lifecycle';
 
+// A CDN may hold the outage feed for minutes, and some then send a current `Date` with an `Age`.
+const CLOCK_FEED_KINDS = ['trips', 'alerts'];
+
 /** Throws if the payload does not decode, so a portal's page changes neither cache nor clock. */
 function acceptResponse(kind, requestId, { bytes: receivedBytes, serverTimeMs }) {
   return (dispatch, getState, { clock }) => {
@@ -21,7 +24,9 @@ function acceptResponse(kind, requestId, { bytes: receivedBytes, serverTimeMs })
     decodePayload(kind, bytes);
 
     const previousOffsetMs = selectClockOffsetMs(getState());
-    const clockOffsetMs = computeClockOffsetMs({ serverTimeMs, deviceTimeMs, previousOffsetMs });
+    const clockOffsetMs = CLOCK_FEED_KINDS.includes(kind)
+      ? computeClockOffsetMs({ serverTimeMs, deviceTimeMs, previousOffsetMs })
+      : previousOffsetMs;
     const fetchedAtMs = deviceTimeMs + clockOffsetMs;
     dispatch(receiveResponse({ kind, requestId, bytes, fetchedAtMs, clockOffsetMs }));
   };
@@ -67,7 +72,7 @@ function clearCachesIfClockMovedBack() {
     const nowMs = clock.getTimeMs() + selectClockOffsetMs(getState());
     const isFromFuture = (kind) =>
       hasClockMovedBack(selectFetchedAtMs(getState(), kind) ?? 0, nowMs);
-    if (['trips', 'alerts', 'outages'].some(isFromFuture)) dispatch(clearFeedCaches());
+    if (CLOCK_FEED_KINDS.some(isFromFuture)) dispatch(clearFeedCaches());
   };
 }
 

@@ -1,10 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { LOCATION_TIMEOUT_MS, MINUTE_MS } from '../config/limits';
+import { LOCATION_TIMEOUT_MS, MAX_POSITION_AGE_MS } from '../config/limits';
+import { isWithinAge } from '../domain/freshness';
 import { withTimeout } from '../services/withTimeout';
 import { selectIsInBackground, selectIsPromptOpen, showPermissionPrompt } from './lifecycle';
-
-const MAX_SHOWN_POSITION_AGE_MS = 5 * MINUTE_MS;
 
 const locationSlice = createSlice({
   name: 'location',
@@ -24,13 +23,16 @@ const { startRequest, setLocation } = locationSlice.actions;
 export const locationReducer = locationSlice.reducer;
 
 /**
- * Returns `{ status, position }`. `position` is null unless `status` is 'ready'; the other
- * statuses are 'unknown', 'needsPermission', 'locating', 'denied' and 'failed'.
+ * Returns `{ status, position }`. `status` is 'unknown', 'needsPermission', 'locating',
+ * 'ready', 'denied' or 'failed'. A recent `position` outlasts a read that is pending or has failed.
  */
 export const selectLocation = (state) => state.location.current;
 
-function isRecent(position, timeMs) {
-  return position !== null && Math.abs(timeMs - position.timestampMs) <= MAX_SHOWN_POSITION_AGE_MS;
+function selectRecentPosition(state, deviceTimeMs) {
+  const { position } = selectLocation(state);
+  return position && isWithinAge(position.timestampMs, MAX_POSITION_AGE_MS, deviceTimeMs)
+    ? position
+    : null;
 }
 
 /** Rereads the permission and the position, and resolves to the status. Never prompts. */
@@ -46,8 +48,9 @@ export function refreshLocation() {
       if (!(await location.isEnabled())) return { status: 'failed' };
       if (permission === 'denied') return { status: 'denied' };
 
-      if (!isRecent(selectLocation(getState()).position, clock.getTimeMs())) {
-        dispatch(setLocation({ requestId, status: 'locating' }));
+      const recentPosition = selectRecentPosition(getState(), clock.getTimeMs());
+      if (!recentPosition || selectLocation(getState()).status !== 'ready') {
+        dispatch(setLocation({ requestId, status: 'locating', position: recentPosition }));
       }
       const position = await location.getPosition();
       return { status: 'ready', position: { ...position, timestampMs: clock.getTimeMs() } };
@@ -55,7 +58,7 @@ export function refreshLocation() {
 
     const result = await withTimeout(readLocation(), LOCATION_TIMEOUT_MS).catch((error) => {
       logger.warn(`Reading the position failed: ${error.message}`);
-      return { status: 'failed' };
+      return { status: 'failed', position: selectRecentPosition(getState(), clock.getTimeMs()) };
     });
     dispatch(setLocation({ requestId, ...result }));
     return result.status;

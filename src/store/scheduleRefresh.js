@@ -13,7 +13,7 @@ import { createYieldControl } from './yieldControl';
 
 function installSchedule(zipBytes) {
   return async (dispatch, getState, { scheduleRepository, clock }) => {
-    // Required here, so that a launch does not evaluate the importer and its libraries.
+    // Required here, so that a launch does not evaluate the importer.
     const { assertScheduleCoversNetwork, importSchedule } = require('../gtfs/importSchedule');
     const yieldControl = createYieldControl(clock);
     const schedule = await importSchedule(zipBytes, { yieldControl });

@@ -3,7 +3,8 @@ import { getAlertTitle, partitionAlerts, resolveAlerts } from '../../domain/aler
 import { getStationArrivals } from '../../domain/arrivals';
 import { getStationOutages } from '../../domain/outages';
 import { getTrain } from '../../domain/train';
-import { getTrainPositions, indexTrack } from '../../domain/trainPositions';
+import { indexTrack } from '../../domain/track';
+import { getTrainPositions } from '../../domain/trainPositions';
 import { decodeAlerts } from '../../gtfs/decodeAlerts';
 import { decodeOutages } from '../../gtfs/decodeOutages';
 import { decodeTripUpdates } from '../../gtfs/decodeTripUpdates';

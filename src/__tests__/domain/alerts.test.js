@@ -118,6 +118,15 @@ describe('duplicates', () => {
     ]);
   });
 
+  test('names only the stations of the copies that are in effect', () => {
+    const { active } = listAlerts([
+      buildAlert({ id: 'a', stopIds: ['STN_A09'] }),
+      buildAlert({ id: 'b', stopIds: ['STN_A10'], periods: [{ startMs: NOW_MS + MINUTE_MS }] }),
+    ]);
+
+    expect(active).toMatchObject([{ stationIds: ['STN_A09'] }]);
+  });
+
   test('keeps a merged alert active when only one of its copies has ended', () => {
     const ended = buildAlert({ id: 'a', periods: [{ endMs: NOW_MS - MINUTE_MS }] });
 

@@ -57,25 +57,25 @@ test('finds none when no exit is step-free', () => {
 test.each([
   [119, undefined],
   [121, 'next'],
-])('with exits at 100 m and %i m, the runner-up is %s', (meters, expectedId) => {
-  const { runnerUp } = findExit([buildEntrance('best', 100), buildEntrance('next', meters)]);
+])('with exits at 100 m and %i m, the next exit is %s', (meters, expectedId) => {
+  const { nextExit } = findExit([buildEntrance('best', 100), buildEntrance('next', meters)]);
 
-  expect(runnerUp?.entrance.id).toBe(expectedId);
+  expect(nextExit?.entrance.id).toBe(expectedId);
 });
 
 test('does not compare an exit with another under the same sign letter', () => {
-  const { runnerUp } = findExit([
+  const { nextExit } = findExit([
     buildEntrance('escalator', 100, { signLetter: 'A' }),
     buildEntrance('elevator', 150, { signLetter: 'A' }),
     buildEntrance('other', 230, { signLetter: 'B' }),
   ]);
 
-  expect(runnerUp.entrance.id).toBe('other');
-  expect(runnerUp.extraMeters).toBeCloseTo(130, 1);
+  expect(nextExit.entrance.id).toBe('other');
+  expect(nextExit.extraMeters).toBeCloseTo(130, 1);
 });
 
 test('does not compare an exit with that of another station', () => {
   const entrances = [buildEntrance('a', 100), buildEntrance('b', 300, { stationId: 'station-2' })];
 
-  expect(findExit(entrances).runnerUp).toBeNull();
+  expect(findExit(entrances).nextExit).toBeNull();
 });

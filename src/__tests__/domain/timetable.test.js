@@ -1,5 +1,6 @@
+import { getScheduledTrips } from '../../../dev/scheduledTrips';
 import { indexNetwork } from '../../domain/networkIndex';
-import { getScheduledTrips, getStationTimetable } from '../../domain/timetable';
+import { getStationTimetable } from '../../domain/timetable';
 import { appendRows, importFiles } from '../support/scheduleEdits';
 
 // At Central Sq, Red leaves eastward every 10 minutes from 06:02 and every 20 from 20:02 to 21:42.

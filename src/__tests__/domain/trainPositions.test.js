@@ -1,5 +1,6 @@
 import { buildTrip } from '../../../dev/feedFixtures';
-import { getTrainPositions, indexTrack } from '../../domain/trainPositions';
+import { indexTrack } from '../../domain/track';
+import { getTrainPositions } from '../../domain/trainPositions';
 import { buildTripFeed, NOW_MS } from '../support/realtimeFeeds';
 
 // On the equator, where a degree has one length on both axes: east, north, then north again.

@@ -1,6 +1,5 @@
 import { createFakeFileStore } from '../../../dev/fakeFileStore';
 import { createFakeLogger } from '../../../dev/fakeLogger';
-import bundledTimetable from '../../data/timetable.generated.json';
 import { importSchedule } from '../../gtfs/importSchedule';
 import { writeSchedule } from '../../services/scheduleFiles';
 import { createScheduleRepository } from '../../services/scheduleRepository';
@@ -50,17 +49,28 @@ test.each([
   ['truncated', (text) => text.slice(0, -1)],
   ['of another version', (text) => text.replace('"version":1', '"version":2')],
   ['without coordinates', (text) => text.replace('"lat"', '"x"')],
-])('a stored network that is %s gives way to the bundled one', async (name, corruptText) => {
+])('a stored network that is %s is replaced by the bundled one', async (name, corruptText) => {
   const files = await createStoredSchedule(7);
   files.writeText('1.network.json', corruptText(files.readText('1.network.json')));
 
   expect(openRepository(files).getNetworkIndex().feedDate).toBe(BUNDLED_DATE);
 });
 
-test('a corrupt timetable gives way to the bundled one and discards its schedule', async () => {
-  const files = await createStoredSchedule(7);
-  files.writeText('1.timetable.json', '');
+describe.each(['', '{"version":1,"data":{}}'])('a stored timetable with the text %j', (text) => {
+  let files;
 
-  expect(openRepository(files).getTimetable()).toBe(bundledTimetable);
-  expect(openRepository(files).getNetworkIndex().feedDate).toBe(BUNDLED_DATE);
+  beforeEach(async () => {
+    files = await createStoredSchedule(7);
+    files.writeText('1.timetable.json', text);
+  });
+
+  test('counts as empty, and is not replaced by that of another network', () => {
+    expect(openRepository(files).getTimetable()).toMatchObject({ patterns: [], services: [] });
+  });
+
+  test('makes the next launch use the bundled schedule', () => {
+    openRepository(files).getTimetable();
+
+    expect(openRepository(files).getNetworkIndex().feedDate).toBe(BUNDLED_DATE);
+  });
 });

@@ -2,7 +2,7 @@ import { createFakeClock } from '../../../dev/fakeClock';
 import { createFakeTransitFeed } from '../../../dev/fakeTransitFeed';
 import { buildAlert } from '../../../dev/feedFixtures';
 import { getAlertList } from '../../domain/alerts';
-import { refreshFeeds } from '../../store/feedRefresh';
+import { refreshFeeds, refreshOutagesIfDue } from '../../store/feedRefresh';
 import { selectAlertFeed, selectClockOffsetMs, selectTripFeed } from '../../store/feeds';
 import { recordStationView, selectLastViewed } from '../../store/lastViewed';
 import {
@@ -215,6 +215,20 @@ describe('the device clock', () => {
     const source = { getTripsBytes: () => HTML_BYTES, getAlertsBytes: () => HTML_BYTES };
 
     const app = await launchWithClockError(240, source);
+
+    expect(app.select(selectClockOffsetMs)).toBe(0);
+  });
+
+  test("the outage feed's Date is ignored", async () => {
+    const serverClock = createFakeClock();
+    const transitFeed = createFakeTransitFeed({
+      clock: serverClock,
+      source: createTrainSource(190),
+    });
+    const app = await launchStore({ transitFeed });
+    serverClock.advance(240000);
+
+    await app.dispatch(refreshOutagesIfDue());
 
     expect(app.select(selectClockOffsetMs)).toBe(0);
   });

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { normalizeFavorites } from '../../domain/favorites';
 import { DEFAULT_SETTINGS, SETTING_SCHEMAS, STATION_MINUTES_SCHEMA } from '../settingsSchema';
@@ -66,7 +66,7 @@ export function parseRiderData(text) {
 /** Adds to `stored` what the rider changed, starting from the defaults, while it was being read. */
 export function mergeRiderData(stored, current) {
   const changedSettings = Object.entries(current.settings).filter(
-    ([name, value]) => !isEqual(value, DEFAULT_SETTINGS[name]),
+    ([name, value]) => !isDeepEqual(value, DEFAULT_SETTINGS[name]),
   );
   return {
     favorites: normalizeFavorites([...stored.favorites, ...current.favorites]),
