@@ -94,6 +94,7 @@ export function MapScreen({ navigation, route }) {
           {hasBasemapFailed && !view.selection && (
             <NoticeBar
               icon={MapMinus}
+              tone="warning"
               title="Part of the map didn’t load"
               detail="You can still tap stations and exits."
             />
