@@ -3,7 +3,7 @@ import { LngLat, Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { MARKER_IMAGES } from '../assets/map/manifest.generated';
-import { MAX_ZOOM, MIN_ZOOM } from '../src/map/camera';
+import { CAMERA_MAX_ZOOM, CAMERA_MIN_ZOOM } from '../src/map/camera';
 import { getHitBox, PRESSABLE_LAYER_IDS } from '../src/map/hitTest';
 import { REGION_BOUNDS } from '../src/map/region';
 import { mergeSources } from './mergeSources';
@@ -22,7 +22,7 @@ function constrainCenter({ lng, lat }, zoom) {
   const [west, south, east, north] = REGION_BOUNDS;
   return {
     center: new LngLat(clamp(lng, west, east), clamp(lat, south, north)),
-    zoom: clamp(zoom ?? MIN_ZOOM, MIN_ZOOM, MAX_ZOOM),
+    zoom: clamp(zoom ?? CAMERA_MIN_ZOOM, CAMERA_MIN_ZOOM, CAMERA_MAX_ZOOM),
   };
 }
 

@@ -31,7 +31,7 @@ export async function pressMap(coordinates, expectedText) {
   await waitForMap();
 }
 
-export async function holdMap(coordinates, expectedText) {
+export async function longPressMap(coordinates, expectedText) {
   const map = await waitForMap();
   dispatchMouse(map, 'mousedown', coordinates);
   await waitForText(expectedText);

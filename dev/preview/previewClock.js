@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../src/config/limits';
 import network from '../../src/data/network.generated.json';
-import { getAgencyTimeFields, getServiceDayStartMs } from '../../src/domain/agencyTime';
+import { getAgencyTimeFields, computeServiceOriginMs } from '../../src/domain/agencyTime';
 import { createFakeClock } from '../fakeClock';
 
 const STORAGE_KEY = 'railcue-preview:startedAtMs';
@@ -8,7 +8,7 @@ const STORAGE_KEY = 'railcue-preview:startedAtMs';
 const MAX_RUN_MS = 4 * HOUR_MS;
 
 function getFirstWeekdayEveningMs() {
-  const eveningMs = getServiceDayStartMs(network.feedDate) + 17 * HOUR_MS;
+  const eveningMs = computeServiceOriginMs(network.feedDate) + 17 * HOUR_MS;
   const { weekday } = getAgencyTimeFields(eveningMs);
   const daysUntilMonday = { 6: 2, 0: 1 }[weekday] ?? 0;
   return eveningMs + daysUntilMonday * 24 * HOUR_MS;

@@ -1,4 +1,4 @@
-import { holdMap, moveMap, pressMap, waitForMap } from '../preview/mapPage';
+import { longPressMap, moveMap, pressMap, waitForMap } from '../preview/mapPage';
 import { METRO_CENTER } from './samples';
 import { buildStationState } from './stationStates';
 
@@ -50,7 +50,9 @@ export const MAP_STATES = {
     expectedText: 'See arrivals',
   }),
   'map-best-exit': buildStationState(METRO_CENTER, {
-    steps: openMapBy('Find the best exit', () => holdMap(DESTINATION_COORDINATES, 'from your pin')),
+    steps: openMapBy('Find the best exit', () =>
+      longPressMap(DESTINATION_COORDINATES, 'from your pin'),
+    ),
     expectedText: 'from your pin',
   }),
   'map-trains': {

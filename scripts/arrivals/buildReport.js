@@ -7,7 +7,7 @@ import {
 import { getStationArrivals } from '../../src/domain/arrivals';
 import { getDataTimeMs } from '../../src/domain/freshness';
 import { getLeaveAdvice } from '../../src/domain/leaveTime';
-import { buildTripIndex } from '../../src/domain/tripIndex';
+import { indexTripFeed } from '../../src/domain/tripIndex';
 
 function formatIsoTime(timeMs) {
   return timeMs === null ? null : new Date(timeMs).toISOString();
@@ -71,7 +71,7 @@ export function buildReport({
   nowMs,
 }) {
   const tripFeed = {
-    tripIndex: buildTripIndex(decodedTrips, networkIndex),
+    tripIndex: indexTripFeed(decodedTrips, networkIndex),
     dataTimeMs: getDataTimeMs({ fetchedAtMs: nowMs, timestampMs: decodedTrips.timestampMs }),
     connection: 'online',
   };

@@ -1,4 +1,4 @@
-export const AGENCY_TIME_ZONE = 'America/New_York';
+export const METRORAIL_TIME_ZONE = 'America/New_York';
 
 export const AGENCY_BASE_URL = 'https://api.wmata.com';
 

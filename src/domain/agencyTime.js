@@ -1,4 +1,4 @@
-import { AGENCY_TIME_ZONE } from '../config/agency';
+import { METRORAIL_TIME_ZONE } from '../config/agency';
 import { HOUR_MS } from '../config/limits';
 
 const LOCAL_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?$/;
@@ -19,7 +19,7 @@ function getUtcOffsetMs(timeMs) {
 
 function readUtcOffsetMs(hourStartMs) {
   formatter ??= new Intl.DateTimeFormat('en-US', {
-    timeZone: AGENCY_TIME_ZONE,
+    timeZone: METRORAIL_TIME_ZONE,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
@@ -53,6 +53,6 @@ export function parseAgencyLocalTime(text) {
 }
 
 /** GTFS times count from noon minus 12 h, which is not midnight when daylight saving changes. */
-export function getServiceDayStartMs(isoDate) {
+export function computeServiceOriginMs(isoDate) {
   return parseAgencyLocalTime(`${isoDate}T12:00:00`) - 12 * HOUR_MS;
 }

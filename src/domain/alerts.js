@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../config/limits';
-import { getFeedStatus, isWithinAge } from './freshness';
+import { classifyFeed, isWithinAge } from './freshness';
 import { getLines } from './networkIndex';
 
 // Long enough for a ride without signal. Most alerts have no end, so an older copy could show a
@@ -105,7 +105,7 @@ export function getAlertList({ alertFeed, nowMs }) {
     alertFeed.connection === 'online' ||
     isWithinAge(alertFeed.dataTimeMs, MAX_CACHED_ALERT_AGE_MS, nowMs);
   const alerts = isListed && alertFeed.alerts ? alertFeed.alerts : [];
-  const status = LIST_STATUSES[getFeedStatus(alertFeed, nowMs)];
+  const status = LIST_STATUSES[classifyFeed(alertFeed, nowMs)];
   return { status, ...partitionAlerts(alerts, nowMs) };
 }
 

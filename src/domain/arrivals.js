@@ -1,6 +1,6 @@
 import { MAX_PREDICTIONS_PER_DIRECTION, MINUTE_MS, SECOND_MS } from '../config/limits';
 import { getBoardingsByDirection } from './boardings';
-import { getFeedStatus, hasUsableData } from './freshness';
+import { classifyFeed, hasUsableData } from './freshness';
 
 const MAX_BOARDING_MS = 30 * SECOND_MS;
 const MIN_COUNTDOWN_MS = 2 * MINUTE_MS;
@@ -34,7 +34,7 @@ function createPrediction({ trip, stop }, stationId, nowMs) {
  * deep-equal until a label or a row changes.
  */
 export function getStationArrivals({ station, tripFeed, nowMs }) {
-  const status = getFeedStatus(tripFeed, nowMs);
+  const status = classifyFeed(tripFeed, nowMs);
   if (!hasUsableData(status)) return { status };
 
   const directions = getBoardingsByDirection({ station, tripIndex: tripFeed.tripIndex, nowMs }).map(

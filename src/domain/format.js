@@ -53,7 +53,7 @@ export function formatIsoDate(isoDate) {
   return `${MONTH_NAMES[month - 1]} ${day}, ${year}`;
 }
 
-function isSameDay(firstMs, secondMs) {
+function haveSameDate(firstMs, secondMs) {
   const first = getAgencyTimeFields(firstMs);
   const second = getAgencyTimeFields(secondMs);
   return first.day === second.day && first.month === second.month && first.year === second.year;
@@ -62,7 +62,7 @@ function isSameDay(firstMs, secondMs) {
 /** Formats a time, preceded by its day unless that is the day of `nowMs`. */
 export function formatDayAndTime(timeMs, nowMs, clockFormat) {
   const time = formatClockTime(timeMs, clockFormat);
-  return isSameDay(timeMs, nowMs) ? time : `${formatDay(timeMs)}, ${time}`;
+  return haveSameDate(timeMs, nowMs) ? time : `${formatDay(timeMs)}, ${time}`;
 }
 
 export function formatPeriod({ startMs, endMs }, nowMs, clockFormat) {
@@ -79,7 +79,7 @@ export function formatAge(ageMs) {
   return `${Math.floor(ageMs / MINUTE_MS)} min`;
 }
 
-export function formatDuration(totalSeconds) {
+export function formatSeconds(totalSeconds) {
   const roundedSeconds = Math.round(totalSeconds / 5) * 5;
   const minutes = Math.floor(roundedSeconds / 60);
   const seconds = roundedSeconds % 60;

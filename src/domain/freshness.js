@@ -15,7 +15,7 @@ export function isWithinAge(timeMs, maxAgeMs, nowMs) {
  * `connection` is 'online' or 'offline' once a request has settled since the launch or resume.
  * Until then it is 'pending', or 'retrying' if the feed was offline before the resume.
  */
-export function getFeedStatus({ dataTimeMs, connection }, nowMs) {
+export function classifyFeed({ dataTimeMs, connection }, nowMs) {
   if (isWithinAge(dataTimeMs, MAX_FEED_AGE_MS, nowMs)) {
     return connection === 'offline' || connection === 'retrying' ? 'offline' : 'live';
   }

@@ -1,7 +1,7 @@
 import { MAX_POSITION_AGE_MS, MINUTE_MS, NEARBY_RADIUS_METERS, SECOND_MS } from '../config/limits';
 import { getBoardingsByDirection } from './boardings';
 import { computeDistanceMeters, isApproximate } from './distance';
-import { getFeedStatus, isWithinAge } from './freshness';
+import { classifyFeed, isWithinAge } from './freshness';
 
 const WALK_DETOUR_FACTOR = 1.3;
 const WALK_METERS_PER_SECOND = 1.3;
@@ -96,7 +96,7 @@ function findFirstCatchable(boardings, { predictedAtMs, secondsToPlatform, nowMs
 
 /** Returns, by direction id, the first train that the rider can catch. Empty unless live. */
 export function getLeaveAdvice({ station, tripFeed, secondsToPlatform, nowMs }) {
-  if (getFeedStatus(tripFeed, nowMs) !== 'live') return {};
+  if (classifyFeed(tripFeed, nowMs) !== 'live') return {};
 
   const { tripIndex, dataTimeMs: predictedAtMs } = tripFeed;
   const adviceByDirectionId = {};

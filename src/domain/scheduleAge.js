@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MAX_SCHEDULE_AGE_MS } from '../config/limits';
-import { getServiceDayStartMs } from './agencyTime';
+import { computeServiceOriginMs } from './agencyTime';
 import { isWithinWindow } from './timeWindow';
 
 const FIRST_BACKOFF_MS = HOUR_MS;
@@ -15,6 +15,6 @@ export function isScheduleRefreshDue({ record, feedDate, nowMs }) {
   if (isWithinWindow({ startMs: record.attemptedAtMs, durationMs: backoffMs }, nowMs)) return false;
 
   const check = getApplicableCheck(record, feedDate);
-  if (!check) return nowMs - getServiceDayStartMs(feedDate) >= MAX_SCHEDULE_AGE_MS;
+  if (!check) return nowMs - computeServiceOriginMs(feedDate) >= MAX_SCHEDULE_AGE_MS;
   return !isWithinWindow({ startMs: check.checkedAtMs, durationMs: MAX_SCHEDULE_AGE_MS }, nowMs);
 }

@@ -1,18 +1,18 @@
 import { DAY_MS } from '../config/limits';
-import { getAgencyTimeFields, getServiceDayStartMs } from './agencyTime';
+import { getAgencyTimeFields, computeServiceOriginMs } from './agencyTime';
 
 /**
  * Returns the service day that is `dayOffset` days from the agency's date at `timeMs`: its ISO
  * `date`, the `startMs` from which its times count, and the `runs` of all its services.
  */
-export function getServiceDay(timetable, timeMs, dayOffset) {
+export function resolveServiceDay(timetable, timeMs, dayOffset) {
   const { year, month, day } = getAgencyTimeFields(timeMs);
   const utcDate = new Date(Date.UTC(year, month - 1, day) + dayOffset * DAY_MS);
   const date = utcDate.toISOString().slice(0, 10);
   const runs = timetable.services
     .filter((service) => runsOnDate(service, date, utcDate.getUTCDay()))
     .flatMap((service) => service.runs);
-  return { date, startMs: getServiceDayStartMs(date), runs };
+  return { date, startMs: computeServiceOriginMs(date), runs };
 }
 
 function runsOnDate({ weekly, addedDates, removedDates }, date, weekday) {

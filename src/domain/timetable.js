@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../config/limits';
-import { getServiceDay } from './serviceDays';
+import { resolveServiceDay } from './serviceDays';
 
 const HEADWAY_WINDOW_MS = 30 * MINUTE_MS;
 const MAX_LOOKAHEAD_DAYS = 7;
@@ -12,7 +12,7 @@ const MIN_DESTINATION_SHARE = 0.2;
  */
 export function getStationTimetable({ timetable, networkIndex, station, nowMs }) {
   for (let dayOffset = -1; dayOffset <= MAX_LOOKAHEAD_DAYS; dayOffset++) {
-    const serviceDay = getServiceDay(timetable, nowMs, dayOffset);
+    const serviceDay = resolveServiceDay(timetable, nowMs, dayOffset);
     const isOutsideCalendar =
       serviceDay.date > timetable.endDate ||
       (dayOffset === 0 && serviceDay.date < timetable.startDate);

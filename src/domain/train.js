@@ -1,5 +1,5 @@
 import { isUpcomingStop } from './boardings';
-import { getFeedStatus, hasUsableData } from './freshness';
+import { classifyFeed, hasUsableData } from './freshness';
 
 // Skipped stops between the last stop and the next one are still ahead of the rider.
 function getRemainingStops(stops, nextIndex, nowMs) {
@@ -16,7 +16,7 @@ function getRemainingStops(stops, nextIndex, nowMs) {
  * `{ status: 'loading' | 'unavailable' | 'untracked' }`.
  */
 export function getTrain({ tripKey, tripFeed, nowMs }) {
-  const feedStatus = getFeedStatus(tripFeed, nowMs);
+  const feedStatus = classifyFeed(tripFeed, nowMs);
   if (!hasUsableData(feedStatus)) return { status: feedStatus };
 
   const { tripsByKey, stationsByStopId } = tripFeed.tripIndex;

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../config/limits';
-import { getFeedStatus } from './freshness';
+import { classifyFeed } from './freshness';
 import { findLeg, locateOnLeg } from './track';
 
 // The feed gives a stop's arrival until the train has left, and only then its departure.
@@ -61,7 +61,7 @@ function locateTrain(trip, findLegBetween, nowMs) {
 
 /** Interpolates each running train between its last and next stop. Empty unless the feed is live. */
 export function getTrainPositions({ tripFeed, trackIndex, nowMs }) {
-  if (getFeedStatus(tripFeed, nowMs) !== 'live') return [];
+  if (classifyFeed(tripFeed, nowMs) !== 'live') return [];
 
   const { tripsByKey, stationsByStopId } = tripFeed.tripIndex;
   const getStationId = (stop) => stationsByStopId.get(stop.stopId)?.id;

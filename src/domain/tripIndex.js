@@ -45,7 +45,7 @@ function addBoardings(boardingsByStopId, trip) {
  * Indexes the result of `decodeTripUpdates`, once per payload. A boarding is a `{ trip, stop }`
  * pair at which a rider can still get on. A trip's `stops` can have ids that the network lacks.
  */
-export function buildTripIndex({ trips }, networkIndex) {
+export function indexTripFeed({ trips }, networkIndex) {
   const { linesById, stationsByStopId } = networkIndex;
   const boardingsByStopId = createBoardingLists(networkIndex);
   const tripsByKey = new Map();

@@ -1,7 +1,7 @@
 import { Camera, GeoJSONSource, Images, Layer, Map } from '@maplibre/maplibre-react-native';
 import { memo, useEffect, useRef, useState } from 'react';
 import { MARKER_IMAGES } from '../../assets/map/manifest.generated';
-import { MAX_ZOOM, MIN_ZOOM } from './camera';
+import { CAMERA_MAX_ZOOM, CAMERA_MIN_ZOOM } from './camera';
 import { getHitBox, PRESSABLE_LAYER_IDS } from './hitTest';
 import { REGION_BOUNDS } from './region';
 
@@ -71,8 +71,8 @@ export function NativeMap({ mapStyle, sources, camera, animationMs, onPress, onL
         ref={cameraRef}
         testID="map-camera"
         initialViewState={{ ...camera, ...settledView }}
-        minZoom={MIN_ZOOM}
-        maxZoom={MAX_ZOOM}
+        minZoom={CAMERA_MIN_ZOOM}
+        maxZoom={CAMERA_MAX_ZOOM}
         maxBounds={REGION_BOUNDS}
       />
       <Images images={MARKER_IMAGES} />

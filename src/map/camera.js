@@ -2,8 +2,8 @@ import { isApproximate } from '../domain/distance';
 import { toCoordinates } from './geojson';
 import { projectToWorld, WORLD_SIZE } from './mercator';
 
-export const MIN_ZOOM = 8;
-export const MAX_ZOOM = 19;
+export const CAMERA_MIN_ZOOM = 8;
+export const CAMERA_MAX_ZOOM = 19;
 export const ENTRANCE_MIN_ZOOM = 16;
 
 const ENTRANCE_ZOOM = 18;
@@ -42,7 +42,7 @@ function framePoints(points, viewport, margin, zooms) {
 }
 
 export function frameSystem(networkIndex, viewport) {
-  const zooms = { min: MIN_ZOOM, max: MAX_ZOOM };
+  const zooms = { min: CAMERA_MIN_ZOOM, max: CAMERA_MAX_ZOOM };
   return framePoints(networkIndex.stations, viewport, MARGINS.system, zooms);
 }
 
@@ -64,7 +64,7 @@ export function frameEntrance(entrance, viewport) {
 }
 
 export function frameWalk({ station, entrance, pin }, viewport) {
-  const zooms = { min: MIN_ZOOM, max: WALK_MAX_ZOOM };
+  const zooms = { min: CAMERA_MIN_ZOOM, max: WALK_MAX_ZOOM };
   return framePoints([station, entrance, pin], viewport, MARGINS.station, zooms);
 }
 

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { resolveAlerts } from '../domain/alerts';
 import { getDataTimeMs } from '../domain/freshness';
-import { buildTripIndex } from '../domain/tripIndex';
+import { indexTripFeed } from '../domain/tripIndex';
 import { decodePayload } from './feedPayload';
 import { INITIAL_TIMING } from './feedReducers';
 import { selectNetworkIndex } from './schedule';
@@ -39,7 +39,7 @@ const createLatestSelector = (inputSelectors, combine) =>
 
 const selectTripIndex = createLatestSelector(
   [(state) => selectDecoded(state, 'trips'), selectNetworkIndex],
-  (decoded, networkIndex) => decoded && buildTripIndex(decoded, networkIndex),
+  (decoded, networkIndex) => decoded && indexTripFeed(decoded, networkIndex),
 );
 
 const selectAlerts = createLatestSelector(

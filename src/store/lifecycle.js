@@ -86,6 +86,6 @@ export function openSystemSettings() {
 }
 
 /** Resolves to whether the page opened. */
-export function openExternalUrl(url) {
+export function openWebPage(url) {
   return openExternalPage((systemLinks) => systemLinks.openUrl(url));
 }

@@ -1,6 +1,6 @@
 import {
   getAgencyTimeFields,
-  getServiceDayStartMs,
+  computeServiceOriginMs,
   parseAgencyLocalTime,
 } from '../../domain/agencyTime';
 
@@ -19,7 +19,7 @@ test.each([
   ['2026-11-01', '2026-11-01T05:00:00Z'],
   ['2027-03-14', '2027-03-14T04:00:00Z'],
 ])('service day %s starts at noon minus 12 hours, %s', (date, isoTime) => {
-  expect(getServiceDayStartMs(date)).toBe(Date.parse(isoTime));
+  expect(computeServiceOriginMs(date)).toBe(Date.parse(isoTime));
 });
 
 test.each([

@@ -4,7 +4,7 @@ import {
   formatClockTime,
   formatDayAndTime,
   formatDistanceLabel,
-  formatDuration,
+  formatSeconds,
   formatPeriod,
   formatRadius,
   formatStepFreeStatus,
@@ -83,7 +83,7 @@ test.each([
   [118, '2 min'],
   [187, '3 min 5 s'],
 ])('a duration of %i s is "%s"', (seconds, expected) => {
-  expect(formatDuration(seconds)).toBe(expected);
+  expect(formatSeconds(seconds)).toBe(expected);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { getDataTimeMs, getFeedStatus } from '../../domain/freshness';
+import { getDataTimeMs, classifyFeed } from '../../domain/freshness';
 
 const NOW_MS = Date.parse('2026-10-28T21:00:00Z');
 
@@ -16,14 +16,14 @@ test.each([
 ])('data %i s old with the connection %s is %s', (ageSeconds, connection, expectedStatus) => {
   const feed = { dataTimeMs: NOW_MS - ageSeconds * 1000, connection };
 
-  expect(getFeedStatus(feed, NOW_MS)).toBe(expectedStatus);
+  expect(classifyFeed(feed, NOW_MS)).toBe(expectedStatus);
 });
 
 test.each([
   ['pending', 'loading'],
   ['offline', 'unavailable'],
 ])('no cache with the connection %s is %s', (connection, expectedStatus) => {
-  expect(getFeedStatus({ dataTimeMs: null, connection }, NOW_MS)).toBe(expectedStatus);
+  expect(classifyFeed({ dataTimeMs: null, connection }, NOW_MS)).toBe(expectedStatus);
 });
 
 test.each([

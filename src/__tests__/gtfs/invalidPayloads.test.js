@@ -9,7 +9,7 @@ import {
   encodeTrips,
 } from '../../../dev/feedFixtures';
 import { partitionAlerts, resolveAlerts } from '../../domain/alerts';
-import { buildTripIndex } from '../../domain/tripIndex';
+import { indexTripFeed } from '../../domain/tripIndex';
 import { decodeAlerts } from '../../gtfs/decodeAlerts';
 import { decodeOutages } from '../../gtfs/decodeOutages';
 import { decodeTripUpdates } from '../../gtfs/decodeTripUpdates';
@@ -32,7 +32,7 @@ const FEEDS = [
     kind: 'trips',
     bytes: encodeTrips({ trips: [trip], timestampMs: NOW_MS }),
     decodeBytes: decodeTripUpdates,
-    applyRules: (decoded) => buildTripIndex(decoded, networkIndex),
+    applyRules: (decoded) => indexTripFeed(decoded, networkIndex),
     // Protobuf has no end marker: a cut between two entities is a valid, shorter feed.
     validPrefixLengths: [HEADER_BYTE_COUNT],
   },

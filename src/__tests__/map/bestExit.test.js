@@ -4,7 +4,12 @@ import { buildOutage } from '../../../dev/feedFixtures';
 import { createCannedSource } from '../../../dev/feedSources';
 import { buildStoredItems } from '../../../dev/storedItems';
 import { openTab, press } from '../support/renderApp';
-import { finishLoadingMap, getLayerFeatures, holdMap, renderAppWithMap } from './nativeMapDriver';
+import {
+  finishLoadingMap,
+  getLayerFeatures,
+  longPressMap,
+  renderAppWithMap,
+} from './nativeMapDriver';
 
 const NEAR_12TH_AND_F = [-77.0293, 38.89655];
 const NEAR_FEDERAL_TRIANGLE = [-77.0285, 38.8935];
@@ -31,7 +36,7 @@ test('Station Detail leads to the best exit for a pin', async () => {
   await openPromptFromMetroCenter();
   expect(getCard().getByText('Press and hold on your destination')).toBeOnTheScreen();
 
-  await holdMap(NEAR_12TH_AND_F);
+  await longPressMap(NEAR_12TH_AND_F);
 
   expect(getCard().getByText('Best exit: 12th & F St NW')).toBeOnTheScreen();
   expect(getCard().getByText(/^90 m from your pin · 70 m closer than D/)).toBeOnTheScreen();
@@ -40,7 +45,7 @@ test('Station Detail leads to the best exit for a pin', async () => {
 test('the pin and its exit are highlighted, also when zoomed out', async () => {
   await openMap({});
 
-  await holdMap(NEAR_12TH_AND_F);
+  await longPressMap(NEAR_12TH_AND_F);
 
   expect(getLayerFeatures('pin')[0].geometry.coordinates).toEqual(NEAR_12TH_AND_F);
   expect(getLayerFeatures('best-exit', 13)[0].properties.image).toBe('light-entrance-c-selected');
@@ -49,7 +54,7 @@ test('the pin and its exit are highlighted, also when zoomed out', async () => {
 test('a pin nearer to another station names both', async () => {
   await openPromptFromMetroCenter();
 
-  await holdMap(NEAR_FEDERAL_TRIANGLE);
+  await longPressMap(NEAR_FEDERAL_TRIANGLE);
 
   expect(getCard().getByRole('heading', { name: 'Federal Triangle' })).toBeOnTheScreen();
   expect(
@@ -60,7 +65,7 @@ test('a pin nearer to another station names both', async () => {
 test('the distance follows the units setting', async () => {
   await openMap({ settings: { units: 'imperial' } });
 
-  await holdMap(NEAR_12TH_AND_F);
+  await longPressMap(NEAR_12TH_AND_F);
 
   expect(getCard().getByText(/^300 ft from your pin/)).toBeOnTheScreen();
 });
@@ -72,7 +77,7 @@ describe('with step-free exits only', () => {
   test('the elevator is chosen over a closer exit', async () => {
     await openMap({ settings });
 
-    await holdMap(NEAR_13TH_AND_G);
+    await longPressMap(NEAR_13TH_AND_G);
 
     expect(getCard().getByText('Best exit: 12th & G St NW elevator')).toBeOnTheScreen();
     expect(getCard().queryByText(/elevator out|status unknown/)).toBeNull();
@@ -81,7 +86,7 @@ describe('with step-free exits only', () => {
   test('an elevator outage at the station is a warning', async () => {
     await openMap({ settings, outages: [buildOutage({ stationCode: 'C01' })] });
 
-    await holdMap(NEAR_13TH_AND_G);
+    await longPressMap(NEAR_13TH_AND_G);
 
     expect(getCard().getByText('1 elevator out at this station')).toBeOnTheScreen();
   });
@@ -90,7 +95,7 @@ describe('with step-free exits only', () => {
     const { services } = await openMap({ settings });
     services.transitFeed.setMode('down', 'outages');
 
-    await holdMap(NEAR_13TH_AND_G);
+    await longPressMap(NEAR_13TH_AND_G);
 
     expect(getCard().getByText('Elevator status unknown')).toBeOnTheScreen();
   });

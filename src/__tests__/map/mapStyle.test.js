@@ -13,7 +13,7 @@ import {
   getCameraProps,
   getLayerFeatures,
   getMapContent,
-  holdMap,
+  longPressMap,
   layOutMap,
   pressFeature,
   renderAppWithMap,
@@ -49,7 +49,7 @@ describe.each(['light', 'dark'])('the %s style', (scheme) => {
 
   test('names only bundled images', async () => {
     await openMap(scheme);
-    await holdMap([-77.0293, 38.89655]);
+    await longPressMap([-77.0293, 38.89655]);
     const { sources } = getMapContent();
 
     const imageNames = [

@@ -115,6 +115,6 @@ export function pressBackground() {
   return fireMapEvent('press', { lngLat: [-77, 38.95], point: [100, 100] });
 }
 
-export function holdMap(lngLat) {
+export function longPressMap(lngLat) {
   return fireMapEvent('longPress', { lngLat, point: [100, 100] });
 }

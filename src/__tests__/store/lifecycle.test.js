@@ -3,7 +3,7 @@ import { createFakeStorage } from '../../../dev/fakeStorage';
 import { MINUTE_MS } from '../../config/limits';
 import { selectLastViewed } from '../../store/lastViewed';
 import {
-  openExternalUrl,
+  openWebPage,
   openSystemSettings,
   selectIsForeground,
   selectResumeCount,
@@ -68,8 +68,7 @@ describe.each([
   ],
   [
     "an alert's link",
-    (app) =>
-      app.dispatch(openExternalUrl('https://example.com')).then(() => switchAwayAndBack(app)),
+    (app) => app.dispatch(openWebPage('https://example.com')).then(() => switchAwayAndBack(app)),
   ],
   [
     'a notification press',
@@ -134,7 +133,7 @@ test('counts the resume after a permission request that showed no dialog', async
 test('counts the resume after a link that failed to open', async () => {
   const app = await launchStore();
   jest.spyOn(app.services.systemLinks, 'openUrl').mockRejectedValue(new Error('No browser'));
-  expect(await app.dispatch(openExternalUrl('https://example.com'))).toBe(false);
+  expect(await app.dispatch(openWebPage('https://example.com'))).toBe(false);
 
   switchAwayAndBack(app);
 

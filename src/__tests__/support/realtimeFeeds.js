@@ -3,7 +3,7 @@ import network from '../../data/network.generated.json';
 import { resolveAlerts } from '../../domain/alerts';
 import { getDataTimeMs } from '../../domain/freshness';
 import { indexNetwork } from '../../domain/networkIndex';
-import { buildTripIndex } from '../../domain/tripIndex';
+import { indexTripFeed } from '../../domain/tripIndex';
 import { decodeAlerts } from '../../gtfs/decodeAlerts';
 import { decodeTripUpdates } from '../../gtfs/decodeTripUpdates';
 
@@ -19,7 +19,7 @@ export function getStation(stationId) {
 export function decodeTripFeed(bytes, { fetchedAtMs, connection = 'online' }) {
   const decodedTrips = decodeTripUpdates(bytes);
   return {
-    tripIndex: buildTripIndex(decodedTrips, networkIndex),
+    tripIndex: indexTripFeed(decodedTrips, networkIndex),
     dataTimeMs: getDataTimeMs({ fetchedAtMs, timestampMs: decodedTrips.timestampMs }),
     connection,
   };

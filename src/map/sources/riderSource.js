@@ -1,4 +1,4 @@
-import { MAX_ZOOM, MIN_ZOOM } from '../camera';
+import { CAMERA_MAX_ZOOM, CAMERA_MIN_ZOOM } from '../camera';
 import { createFeatureCollection, createPointFeature } from '../geojson';
 import { computeMetersPerPoint } from '../mercator';
 import { interpolateByZoom } from '../style/expressions';
@@ -6,7 +6,7 @@ import { MAP_COLORS } from '../style/mapColors';
 
 function createAccuracyRadius(position) {
   if (!position) return 0;
-  const stops = [MIN_ZOOM, MAX_ZOOM].map((zoom) => [
+  const stops = [CAMERA_MIN_ZOOM, CAMERA_MAX_ZOOM].map((zoom) => [
     zoom,
     position.accuracyMeters / computeMetersPerPoint(position.lat, zoom),
   ]);

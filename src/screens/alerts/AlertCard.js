@@ -19,7 +19,7 @@ import { formatPeriod } from '../../domain/format';
 import { useClockFormat } from '../../hooks/useClockFormat';
 import { useLines } from '../../hooks/useLines';
 import { useLiveValue } from '../../hooks/useLiveValue';
-import { openExternalUrl } from '../../store/lifecycle';
+import { openWebPage } from '../../store/lifecycle';
 import { selectNetworkIndex } from '../../store/schedule';
 
 const COLLAPSED_LINE_COUNT = 2;
@@ -75,7 +75,7 @@ export function AlertCard({ alert, isUpcoming = false, isRequested = false, onRe
           role="link"
           variant="secondary"
           label="Read more"
-          onPress={() => dispatch(openExternalUrl(alert.url))}
+          onPress={() => dispatch(openWebPage(alert.url))}
           style={styles.link}
         />
       )}

@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText';
 import { HOUR_MS } from '../../config/limits';
 import { RADIUS, SPACE } from '../../config/theme';
 import { formatAge } from '../../domain/format';
-import { getFeedStatus } from '../../domain/freshness';
+import { classifyFeed } from '../../domain/freshness';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { usePalette } from '../../hooks/usePalette';
 import { selectTripFeed } from '../../store/feeds';
 
 function describeFeed(feed, nowMs) {
-  const status = getFeedStatus(feed, nowMs);
+  const status = classifyFeed(feed, nowMs);
   if (status === 'loading') return { isLive: false, text: 'Updating…' };
   if (feed.dataTimeMs === null || nowMs - feed.dataTimeMs >= HOUR_MS) {
     return { isLive: false, text: 'Not up to date' };

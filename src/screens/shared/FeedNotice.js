@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeBar } from '../../components/NoticeBar';
 import { ARRIVAL_STATUS_MESSAGES } from '../../components/PredictionList';
-import { getFeedStatus } from '../../domain/freshness';
+import { classifyFeed } from '../../domain/freshness';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { selectTripFeed } from '../../store/feeds';
 import { OfflineNotice } from './OfflineNotice';
@@ -26,7 +26,7 @@ export function UnavailableCard() {
 /** The one notice above a list of station cards, which do not repeat it. */
 export function FeedNotice() {
   const tripFeed = useSelector(selectTripFeed);
-  const status = useLiveValue((nowMs) => getFeedStatus(tripFeed, nowMs));
+  const status = useLiveValue((nowMs) => classifyFeed(tripFeed, nowMs));
   if (status !== 'unavailable') return <OfflineNotice />;
   return (
     <NoticeBar icon={Clock} title={ARRIVAL_STATUS_MESSAGES.unavailable} detail={RETRY_MESSAGE} />

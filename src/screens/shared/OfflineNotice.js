@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useSelector } from 'react-redux';
 import { NoticeBar } from '../../components/NoticeBar';
 import { formatDayAndTime } from '../../domain/format';
-import { getFeedStatus } from '../../domain/freshness';
+import { classifyFeed } from '../../domain/freshness';
 import { useClockFormat } from '../../hooks/useClockFormat';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { selectTripFeed } from '../../store/feeds';
@@ -13,7 +13,7 @@ export function OfflineNotice() {
   const clockFormat = useClockFormat();
   const time = useLiveValue((nowMs) => {
     const { connection, dataTimeMs } = tripFeed;
-    const isOffline = connection === 'offline' || getFeedStatus(tripFeed, nowMs) === 'offline';
+    const isOffline = connection === 'offline' || classifyFeed(tripFeed, nowMs) === 'offline';
     return isOffline && dataTimeMs !== null
       ? formatDayAndTime(dataTimeMs, nowMs, clockFormat)
       : null;

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
 import { SPACE } from '../../config/theme';
-import { formatDistanceLabel, formatDuration } from '../../domain/format';
+import { formatDistanceLabel, formatSeconds } from '../../domain/format';
 import { selectSettings } from '../../store/settings';
 import { SavedMinutesEditor } from './SavedMinutesEditor';
 
@@ -34,7 +34,7 @@ export function LeaveBreakdown({ station, timeToPlatform, marginSeconds }) {
             <AppText color="secondaryText" style={styles.label}>
               {label}
             </AppText>
-            <AppText variant="label">{formatDuration(seconds)}</AppText>
+            <AppText variant="label">{formatSeconds(seconds)}</AppText>
           </View>
         ))}
       </View>
