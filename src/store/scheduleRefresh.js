@@ -16,8 +16,9 @@ function installSchedule(zipBytes) {
     // Required here, so that a launch does not evaluate the importer.
     const { assertScheduleCoversNetwork, importSchedule } = require('../gtfs/importSchedule');
     const yieldControl = createYieldControl(clock);
-    const schedule = await importSchedule(zipBytes, { yieldControl });
-    assertScheduleCoversNetwork(schedule, selectNetworkIndex(getState()));
+    const currentNetwork = selectNetworkIndex(getState());
+    const schedule = await importSchedule(zipBytes, { currentNetwork, yieldControl });
+    assertScheduleCoversNetwork(schedule, currentNetwork);
     await yieldControl();
     scheduleRepository.replaceSchedule(schedule);
     dispatch(setNetworkIndex(scheduleRepository.getNetworkIndex()));

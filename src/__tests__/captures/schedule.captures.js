@@ -102,6 +102,15 @@ test('Metro Center has four direction groups', () => {
   ]);
 });
 
+test.each([
+  ['ENT_N01_E_EL', 'shortName', 'Elevator (west)'],
+  ['ENT_N02_W_EL', 'shortName', 'Elevator (north)'],
+  ['ENT_B10_E', 'name', 'Georgia Ave & Reedie Dr (east)'],
+  ['ENT_F07_S', 'name', 'Alabama Ave & 13th St SE (south)'],
+])('%s has the %s "%s"', (entranceId, field, expected) => {
+  expect(network.entrances.find(({ id }) => id === entranceId)[field]).toBe(expected);
+});
+
 test('18 entrances at 5 stations have a sign letter', () => {
   const stationIds = network.entrances
     .filter((entrance) => entrance.signLetter)

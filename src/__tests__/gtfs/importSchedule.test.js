@@ -107,16 +107,19 @@ test('the import yields at least once per 500 stop times', async () => {
 });
 
 describe('assertScheduleCoversNetwork', () => {
-  const buildNetwork = (stationCount) => ({ stations: Array(stationCount).fill({}) });
+  const buildNetwork = (stationCount) => ({
+    stations: Array(stationCount).fill({ platformStopIds: ['PF'] }),
+  });
+  const timetable = { patterns: [{ stopIds: ['PF'] }] };
 
   test('accepts half of the current stations', () => {
-    const schedule = { network: buildNetwork(49) };
+    const schedule = { network: buildNetwork(49), timetable };
 
     expect(() => assertScheduleCoversNetwork(schedule, buildNetwork(98))).not.toThrow();
   });
 
   test('refuses under half of the current stations', () => {
-    const schedule = { network: buildNetwork(48) };
+    const schedule = { network: buildNetwork(48), timetable };
 
     expect(() => assertScheduleCoversNetwork(schedule, buildNetwork(98))).toThrow(
       'Schedule has 48 stations, under half of the current 98',

@@ -1,7 +1,9 @@
 import { createFakeFileStore } from '../../../dev/fakeFileStore';
+import bundledNetwork from '../../data/network.generated.json';
 import { addFavorite, selectFavorites } from '../../store/favorites';
 import { selectIsScheduleRefreshing, selectNetworkIndex } from '../../store/schedule';
 import { refreshScheduleIfDue } from '../../store/scheduleRefresh';
+import { buildScheduleArchive } from '../support/buildScheduleArchive';
 import {
   advanceSeconds,
   disconnect,
@@ -112,6 +114,19 @@ test('a favorite follows its station to a new id', async () => {
   await app.dispatch(refreshScheduleIfDue());
 
   expect(app.select(selectFavorites)).toMatchObject([{ station: { id: 'NEW_STN_A09' } }]);
+});
+
+test('a station that no trip serves during a shutdown stays in the network', async () => {
+  const archive = buildScheduleArchive({
+    feedDate: NEW_DATE,
+    stations: bundledNetwork.stations,
+    files: { 'stop_times.txt': (text) => text.replace(/^.*PF_A09.*\n/gm, '') },
+  });
+
+  const app = await relaunchAndRefresh(await refreshOnDay(8, { archive }), 60);
+
+  const { feedDate, stationsById } = app.select(selectNetworkIndex);
+  expect([feedDate, stationsById.get('STN_A09').name]).toEqual([NEW_DATE, 'Bethesda']);
 });
 
 test.each([

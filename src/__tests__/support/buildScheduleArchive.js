@@ -66,8 +66,8 @@ function buildStationListFiles(stations) {
     `${id},"${name}",${lat},${lon},1,`,
     ...platformStopIds.map((stopId) => `${stopId},"${name}",${lat},${lon},0,${id}`),
   ]);
-  const stopTimeRows = [stations, [...stations].reverse()].flatMap((route, directionId) =>
-    route.map(({ platformStopIds }, index) => {
+  const stopTimeRows = [stations, [...stations].reverse()].flatMap((sequence, directionId) =>
+    sequence.map(({ platformStopIds }, index) => {
       const time = new Date(Date.UTC(2000, 0, 1, 6, index)).toISOString().slice(11, 19);
       return `TRIP_${directionId},${time},${time},${platformStopIds[0]},${index}`;
     }),

@@ -7,7 +7,8 @@ export async function buildTimetable({ patterns, calendarsById }, yieldControl) 
     const runs = [];
     patterns.forEach((pattern, patternIndex) => {
       const startSeconds = pattern.startSecondsByServiceId.get(serviceId);
-      if (startSeconds) runs.push({ patternIndex, startSeconds: startSeconds.sort(subtract) });
+      if (startSeconds)
+        runs.push({ patternIndex, startSeconds: startSeconds.sort(compareNumbers) });
     });
     if (runs.length > 0) services.push({ ...calendarsById.get(serviceId), runs });
     await yieldControl();
@@ -34,6 +35,6 @@ export async function buildTimetable({ patterns, calendarsById }, yieldControl) 
   };
 }
 
-function subtract(left, right) {
+function compareNumbers(left, right) {
   return left - right;
 }

@@ -1,9 +1,9 @@
 import { ENTRANCE_NAME_CORRECTIONS } from '../../config/names';
-import { groupBy, listUnique } from './collections';
+import { areDistinct, findDistinctions } from './entranceDistinctions';
 import { parseEntranceName, shortenLocation } from './entranceText';
 
-const DESCRIBED_DIRECTION_PATTERN =
-  /\b((?:north|south)?(?:east|west)|north|south) (?:pavilion )?(?:elevator )?entrance/;
+const DIRECTION_PATTERN = /^((north|south)?(east|west)|north|south)$/i;
+const CORNER_PATTERN = / corner$/;
 // "elevator" follows the street: "7th St elevator north of Pennsylvania Ave".
 const STREET_END_PATTERN = /(?= (?:between|near|(?:north|south|east|west) of) )|$/;
 
@@ -13,17 +13,11 @@ const STREET_END_PATTERN = /(?= (?:between|near|(?:north|south|east|west) of) )|
  */
 export function nameEntrances(stops, station) {
   const entrances = stops.map((stop) => parseEntrance(stop, station));
-  const names = formatUniqueLabels(
-    entrances.map((entrance) => ({ entrance, text: getText(entrance), notes: entrance.notes })),
-  );
-  const shortNames = formatUniqueLabels(
-    entrances.map((entrance) => ({ entrance, text: getShortText(entrance), notes: [] })),
-  );
-  return entrances.map(({ signLetter, isElevator }, index) => ({
-    name: names[index],
-    shortName: shortNames[index],
-    signLetter,
-    isElevator,
+  return entrances.map((entrance) => ({
+    name: formatLabel(getText(entrance), listNotes(entrance, entrances)),
+    shortName: formatLabel(getShortText(entrance), listShortNotes(entrance, entrances)),
+    signLetter: entrance.signLetter,
+    isElevator: entrance.isElevator,
   }));
 }
 
@@ -36,6 +30,7 @@ function parseEntrance(stop, station) {
   return {
     stop,
     location,
+    shortLocation: shortenLocation(location),
     notes,
     signLetter: fromName.signLetter ?? fromDescription.signLetter,
     isElevator: fromName.isElevator || fromDescription.isElevator,
@@ -44,47 +39,52 @@ function parseEntrance(stop, station) {
 
 function getText({ location, isElevator }) {
   if (location === '') return isElevator ? 'Elevator' : 'Entrance';
+  if (DIRECTION_PATTERN.test(location))
+    return `${location} ${isElevator ? 'elevator' : 'entrance'}`;
   return isElevator ? location.replace(STREET_END_PATTERN, ' elevator') : location;
 }
 
-function getShortText({ location, isElevator }) {
-  return isElevator ? 'Elevator' : shortenLocation(location) || 'Entrance';
+function getShortText({ shortLocation, isElevator }) {
+  return isElevator ? 'Elevator' : shortLocation || 'Entrance';
 }
 
-function formatUniqueLabels(labels) {
-  for (const duplicates of groupBy(labels, formatLabel).values()) {
-    if (duplicates.length === 1) continue;
-    const distinctions = findDistinctions(duplicates.map((label) => label.entrance));
-    duplicates.forEach((label, index) => {
-      // A bare "north" would seem to contradict a note such as "south side".
-      const note = label.notes.length === 0 ? distinctions[index] : `${distinctions[index]} exit`;
-      label.notes = [...label.notes, note];
-    });
-  }
-  return labels.map(formatLabel);
-}
-
-function formatLabel({ text, notes }) {
+function formatLabel(text, notes) {
   return notes.length === 0 ? text : `${text} (${notes.join(', ')})`;
 }
 
-// Returns the first kind of detail that all of `entrances` have and in which they all differ.
-function findDistinctions(entrances) {
-  return [
-    entrances.map(({ notes }) => notes[0]?.replace(/ (side|corner)$/, '')),
-    entrances.map(
-      ({ stop }) => DESCRIBED_DIRECTION_PATTERN.exec(stop.description.toLowerCase())?.[1],
-    ),
-    entrances.map(({ stop }) => getCompassDirection(stop, entrances)),
-    entrances.map((_, index) => `no. ${index + 1}`),
-  ].find((details) => listUnique(details.filter(Boolean)).length === entrances.length);
+function listNotes(entrance, entrances) {
+  const neighbors = entrances.filter((other) => other.shortLocation === entrance.shortLocation);
+  const duplicates = neighbors.filter((other) => other.isElevator === entrance.isElevator);
+  if (duplicates.length === 1) {
+    const isRelative = (note) => CORNER_PATTERN.test(note) || DIRECTION_PATTERN.test(note);
+    return entrance.notes.filter((note) => !isRelative(note) || !isSharedNote(note, neighbors));
+  }
+  if (areDistinct(duplicates.map(({ notes }) => notes.join()))) return entrance.notes;
+  // A shared note such as "south side" would seem to contradict the distinction "north".
+  const ownNotes = entrance.notes.filter(
+    (note) => !isSharedNote(note, duplicates) && !DIRECTION_PATTERN.test(note),
+  );
+  return [getDistinction(entrance, duplicates), ...ownNotes];
 }
 
-function getCompassDirection(stop, entrances) {
-  const sumOffsets = (axis) =>
-    entrances.reduce((sum, other) => sum + stop[axis] - other.stop[axis], 0);
-  const northOffset = sumOffsets('lat');
-  const eastOffset = sumOffsets('lon') * Math.cos((stop.lat * Math.PI) / 180);
-  if (Math.abs(northOffset) >= Math.abs(eastOffset)) return northOffset >= 0 ? 'north' : 'south';
-  return eastOffset > 0 ? 'east' : 'west';
+function listShortNotes(entrance, entrances) {
+  const duplicates = entrances.filter((other) => getShortText(other) === getShortText(entrance));
+  if (duplicates.length === 1) return [];
+  // Corners and sides of different streets say nothing about relative position.
+  const isOneLocation = duplicates.every((other) => other.shortLocation === entrance.shortLocation);
+  return isOneLocation && areDistinct(duplicates.map(getShortNote))
+    ? [getShortNote(entrance)]
+    : [getDistinction(entrance, duplicates)];
+}
+
+function getShortNote({ notes }) {
+  return notes[0]?.replace(/ (side|corner)$/, '');
+}
+
+function isSharedNote(note, entrances) {
+  return entrances.every(({ notes }) => notes.includes(note));
+}
+
+function getDistinction(entrance, duplicates) {
+  return findDistinctions(duplicates.map(({ stop }) => stop))[duplicates.indexOf(entrance)];
 }

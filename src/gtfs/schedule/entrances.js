@@ -1,6 +1,10 @@
+import { computeDistanceMeters } from '../../domain/distance';
 import { compareText, groupBy } from './collections';
 import { nameEntrances } from './entranceNames';
 import { computePlatformSeconds } from './pathways';
+
+// An entrance that is farther from its station has wrong coordinates, such as 0,0.
+const MAX_ENTRANCE_DISTANCE_METERS = 1000;
 
 /** Returns the entrances of `stations`, each station's ordered by sign letter and name. */
 export async function buildEntrances({ stations, stopsById, edgesByStopId }, yieldControl) {
@@ -8,10 +12,16 @@ export async function buildEntrances({ stations, stopsById, edgesByStopId }, yie
   const stopsByStationId = groupBy(entranceStops, (stop) => stop.parentId);
   const entrances = [];
   for (const station of stations) {
-    const stops = stopsByStationId.get(station.id) ?? [];
+    const stops = (stopsByStationId.get(station.id) ?? []).filter(
+      (stop) => computeDistanceMeters(station, stop) <= MAX_ENTRANCE_DISTANCE_METERS,
+    );
     const names = nameEntrances(stops, station);
     const stationEntrances = stops.map((stop, index) => {
-      const route = { edgesByStopId, entranceId: stop.id, platformIds: station.platformStopIds };
+      const pathQuery = {
+        edgesByStopId,
+        entranceId: stop.id,
+        platformIds: station.platformStopIds,
+      };
       return {
         id: stop.id,
         stationId: station.id,
@@ -19,11 +29,11 @@ export async function buildEntrances({ stations, stopsById, edgesByStopId }, yie
         lat: stop.lat,
         lon: stop.lon,
         wheelchair: stop.wheelchair,
-        platformSeconds: computePlatformSeconds({ ...route, stepFreeOnly: false }),
+        platformSeconds: computePlatformSeconds({ ...pathQuery, stepFreeOnly: false }),
         stepFreePlatformSeconds:
           stop.wheelchair === false
             ? null
-            : computePlatformSeconds({ ...route, stepFreeOnly: true }),
+            : computePlatformSeconds({ ...pathQuery, stepFreeOnly: true }),
       };
     });
     entrances.push(...stationEntrances.sort(compareEntrances));

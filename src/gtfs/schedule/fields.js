@@ -25,6 +25,10 @@ export function parseNumber(columnName, text) {
   return value;
 }
 
+export function isCoordinate(axis, text) {
+  return text !== '' && Math.abs(Number(text)) <= COORDINATE_LIMITS[axis];
+}
+
 export function parseCoordinate(axis, text) {
   const degrees = parseNumber(axis, text);
   if (Math.abs(degrees) > COORDINATE_LIMITS[axis]) {

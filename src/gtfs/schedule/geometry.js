@@ -9,6 +9,7 @@ const SHAPES_TABLE = {
   fileName: 'shapes.txt',
   requiredColumns: ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'],
   isAscii: true,
+  isOptional: true,
 };
 // About 1 m and 300 m.
 const SIMPLIFY_TOLERANCE_DEGREES = 0.00001;
@@ -40,7 +41,6 @@ export async function readGeometry(archive, { patterns, lines }, yieldControl) {
 
 async function readShapes(archive, shapeIds) {
   const shapesById = new Map();
-  if (!archive.hasFile(SHAPES_TABLE.fileName)) return shapesById;
   // Under ten of some 400 shapes are needed, so most of the file is never parsed.
   const shouldParse = (text) => shapeIds.some((shapeId) => text.includes(shapeId));
   await streamRows(archive, { ...SHAPES_TABLE, shouldParse }, (rows, columns) => {

@@ -28,10 +28,11 @@ export async function readLines(archive) {
       colorHex: `#${color.toUpperCase()}`,
     });
   });
-  const lines = [...linesById.values()].sort(
-    (left, right) => getRank(left) - getRank(right) || compareText(left.name, right.name),
-  );
-  return { lines, routeIds };
+  return { lines: [...linesById.values()].sort(compareLines), routeIds };
+}
+
+export function compareLines(left, right) {
+  return getRank(left) - getRank(right) || compareText(left.name, right.name);
 }
 
 function isRailRoute(route) {

@@ -6,6 +6,7 @@ const PATHWAYS_TABLE = {
   fileName: 'pathways.txt',
   requiredColumns: ['from_stop_id', 'to_stop_id', 'pathway_mode', 'is_bidirectional'],
   optionalColumns: ['traversal_time', 'length'],
+  isOptional: true,
 };
 const STAIRS_MODE = 2;
 const ESCALATOR_MODE = 4;
@@ -17,33 +18,31 @@ export async function readPathways(archive, stopsById) {
   const addEdge = (fromId, toId, seconds, isStepFree) =>
     getOrCreate(edgesByStopId, fromId, () => []).push({ toId, seconds, isStepFree });
 
-  if (archive.hasFile(PATHWAYS_TABLE.fileName)) {
-    await streamRecords(archive, PATHWAYS_TABLE, (record) => {
-      const { from_stop_id: fromId, to_stop_id: toId } = record;
-      const seconds = getTraversalSeconds(record);
-      if (seconds === null) return;
-      const mode = parseNumber('pathway_mode', record.pathway_mode);
-      const isStepFree = mode !== STAIRS_MODE && mode !== ESCALATOR_MODE;
-      addEdge(fromId, toId, seconds, isStepFree);
-      if (parseFlag('is_bidirectional', record.is_bidirectional)) {
-        addEdge(toId, fromId, seconds, isStepFree);
-      }
-    });
-  }
+  await streamRecords(archive, PATHWAYS_TABLE, (record) => {
+    const { from_stop_id: fromId, to_stop_id: toId } = record;
+    const seconds = getTraversalSeconds(record);
+    if (seconds === null) return;
+    const mode = parseNumber('pathway_mode', record.pathway_mode);
+    const isStepFree = mode !== STAIRS_MODE && mode !== ESCALATOR_MODE;
+    addEdge(fromId, toId, seconds, isStepFree);
+    if (parseFlag('is_bidirectional', record.is_bidirectional)) {
+      addEdge(toId, fromId, seconds, isStepFree);
+    }
+  });
   for (const stop of stopsById.values()) {
     if (stop.type === 'boardingArea') addEdge(stop.id, stop.parentId, 0, true);
   }
   return edgesByStopId;
 }
 
+// Returns null for a pathway without a usable time or length.
 function getTraversalSeconds({ traversal_time: time, length }) {
   if (time === '' && length === '') return null;
   const seconds =
     time === ''
       ? parseNumber('length', length) / INDOOR_METERS_PER_SECOND
       : parseNumber('traversal_time', time);
-  if (seconds < 0) throw new Error(`traversal_time or length "${time || length}" is negative`);
-  return seconds;
+  return seconds < 0 ? null : seconds;
 }
 
 /**

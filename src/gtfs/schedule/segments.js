@@ -7,12 +7,15 @@ import { getOrCreate } from './collections';
 export function listSegments(patterns, lines) {
   const segmentsByKey = new Map();
   for (const line of lines) {
-    const routes = listRoutes(patterns.filter((pattern) => pattern.lineId === line.id));
-    for (const { stations, pattern } of routes) {
+    const sequences = listStationSequences(
+      patterns.filter((pattern) => pattern.lineId === line.id),
+    );
+    for (const { stations, pattern } of sequences) {
       for (let index = 1; index < stations.length; index++) {
         const from = stations[index - 1];
         const to = stations[index];
-        if (from === to || routes.some((route) => hasStopBetween(route, from, to))) continue;
+        if (from === to || sequences.some((sequence) => hasStopBetween(sequence, from, to)))
+          continue;
         const key = from.id < to.id ? `${from.id} ${to.id}` : `${to.id} ${from.id}`;
         const segment = getOrCreate(segmentsByKey, key, () => ({ from, to, pattern, lineIds: [] }));
         if (!segment.lineIds.includes(line.id)) segment.lineIds.push(line.id);
@@ -22,16 +25,16 @@ export function listSegments(patterns, lines) {
   return [...segmentsByKey.values()];
 }
 
-// The longest route comes first, so that a line is cut from as few shapes as possible.
-function listRoutes(patterns) {
-  const routesByKey = new Map();
+// The longest sequence comes first, so that a line is cut from as few shapes as possible.
+function listStationSequences(patterns) {
+  const sequencesByKey = new Map();
   for (const pattern of [...patterns].sort(comparePatterns)) {
     const stations = pattern.stops.map((stop) => stop.station);
     if (pattern.directionId === 1) stations.reverse();
     const key = stations.map((station) => station.id).join();
-    if (!routesByKey.has(key)) routesByKey.set(key, { stations, pattern });
+    if (!sequencesByKey.has(key)) sequencesByKey.set(key, { stations, pattern });
   }
-  return [...routesByKey.values()];
+  return [...sequencesByKey.values()];
 }
 
 function comparePatterns(left, right) {

@@ -30,7 +30,11 @@ export async function buildStations({ patterns, stopsById, lines }, yieldControl
     });
     await yieldControl();
   }
-  return stations.sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
+  return stations.sort(compareStations);
+}
+
+export function compareStations(left, right) {
+  return compareText(getSortKey(left), getSortKey(right));
 }
 
 function listCalls({ lineId, directionId, stops, noPickupIndexes, tripCount }) {

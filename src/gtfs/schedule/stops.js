@@ -1,4 +1,4 @@
-import { parseChoice, parseCoordinate } from './fields';
+import { isCoordinate, parseChoice, parseCoordinate } from './fields';
 import { streamRecords } from './table';
 
 const STOPS_TABLE = {
@@ -22,6 +22,7 @@ export async function readStops(archive) {
   await streamRecords(archive, STOPS_TABLE, (record) => {
     const type = parseChoice('location_type', record.location_type, LOCATION_TYPES);
     if (type === 'node') return;
+    if (type === 'entrance' && !hasCoordinates(record)) return;
     const hasPosition = type !== 'boardingArea';
     stopsById.set(record.stop_id, {
       id: record.stop_id,
@@ -40,4 +41,8 @@ export async function readStops(archive) {
     if (!stop.station) throw new Error(`stops.txt: unknown parent_station "${stop.parentId}"`);
   }
   return stopsById;
+}
+
+function hasCoordinates(record) {
+  return isCoordinate('lat', record.stop_lat) && isCoordinate('lon', record.stop_lon);
 }

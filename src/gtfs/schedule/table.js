@@ -8,13 +8,15 @@ const LATIN1_BYTE_ORDER_MARK = /^\xef\xbb\xbf/;
 /**
  * Streams a CSV file to `onRows(rows, columns)`. A row is an array of untrimmed strings, possibly
  * blank or short, and `columns` maps a column name to its index. Text that `shouldParse` rejects is
- * skipped. Errors from `onRows` are prefixed with `fileName`.
+ * skipped. Errors from `onRows` are prefixed with `fileName`. A file that `isOptional` may be
+ * absent or blank.
  *
  * `isAscii` is for the large files, of which only ids and numbers are read: on Hermes, decoding
  * them as Latin-1 takes under half the time of UTF-8.
  */
 export async function streamRows(archive, table, onRows) {
-  const { fileName, requiredColumns, shouldParse, isAscii } = table;
+  const { fileName, requiredColumns, shouldParse, isAscii, isOptional } = table;
+  if (isOptional && !archive.hasFile(fileName)) return;
   const decoder = new TextDecoder();
   let columns = null;
   let pendingText = '';
@@ -54,7 +56,7 @@ export async function streamRows(archive, table, onRows) {
   );
   appendText('\n');
   if (pendingText !== '') throw new Error(`${fileName}: a quoted field is not closed`);
-  if (!columns) throw new Error(`${fileName}: the header row is missing`);
+  if (!columns && !isOptional) throw new Error(`${fileName}: the header row is missing`);
 }
 
 /** Streams the rows of a small file to `onRecord` as objects of trimmed strings, '' if absent. */
@@ -76,19 +78,29 @@ export function isBlankRow(row) {
   return row.every((field) => field.trim() === '');
 }
 
-// Returns the length of the complete rows. After an odd number of quotes, a newline is in a field.
+// Returns the length of the complete rows. A newline in a quoted field does not end a row.
 function findRowsEnd(text) {
-  let end = text.lastIndexOf('\n') + 1;
-  if (!text.includes('"')) return end;
-  const parts = text.slice(0, end).split('"');
-  if (parts.length % 2 === 1) return end;
-  for (let index = parts.length - 1; index >= 0; index--) {
-    end -= parts[index].length;
-    const newlineIndex = index % 2 === 0 ? parts[index].lastIndexOf('\n') : -1;
-    if (newlineIndex !== -1) return end + newlineIndex + 1;
-    end -= 1;
+  const quoteIndexes = listFieldQuoteIndexes(text);
+  // The closing quote can be in a later slice.
+  if (quoteIndexes.length % 2 === 1) quoteIndexes.push(text.length);
+  let newlineIndex = text.lastIndexOf('\n');
+  while (quoteIndexes.at(-1) > newlineIndex) {
+    const [openingIndex] = quoteIndexes.splice(-2);
+    if (openingIndex < newlineIndex) newlineIndex = text.lastIndexOf('\n', openingIndex);
   }
-  return 0;
+  return newlineIndex + 1;
+}
+
+// Returns the opening and closing quotes in turn. A doubled quote closes and reopens its field,
+// and a quote inside an unquoted field, as in `36" wide`, is plain text.
+function listFieldQuoteIndexes(text) {
+  const indexes = [];
+  for (let index = text.indexOf('"'); index !== -1; index = text.indexOf('"', index + 1)) {
+    const isClosing = indexes.length % 2 === 1;
+    const startsField = index === 0 || text[index - 1] === ',' || text[index - 1] === '\n';
+    if (isClosing || startsField || indexes[indexes.length - 1] === index - 1) indexes.push(index);
+  }
+  return indexes;
 }
 
 function indexColumns(header, requiredColumns) {

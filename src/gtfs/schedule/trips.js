@@ -14,6 +14,7 @@ const STOP_TIMES_TABLE = {
 const FREQUENCIES_TABLE = {
   fileName: 'frequencies.txt',
   requiredColumns: ['trip_id', 'start_time', 'end_time', 'headway_secs'],
+  isOptional: true,
 };
 const DIRECTION_IDS = { 0: 0, 1: 1 };
 const NO_PICKUP = 1;
@@ -22,9 +23,9 @@ const MIN_HEADWAY_SECONDS = 30;
 /**
  * Returns the rail `trips`, each with its stop times in file order as the parallel arrays
  * `sequences`, `stops` and `seconds` (null where the feed gives no time), and `faults`, one message
- * for each trip that refers to nothing.
+ * for each trip that has an unknown id or no valid `direction_id`.
  */
-export async function readTrips(archive, { lines, routeIds, stopsById }) {
+export async function readTrips(archive, { lines, routeIds, stopsById, calendarsById }) {
   const lineIds = new Set(lines.map((line) => line.id));
   // Trips that are skipped, such as shuttle buses, map to null.
   const tripsById = new Map();
@@ -40,12 +41,22 @@ export async function readTrips(archive, { lines, routeIds, stopsById }) {
   }
 
   await streamRecords(archive, TRIPS_TABLE, (record) => {
-    const routeId = record.route_id;
-    if (!routeIds.has(routeId)) faults.push(`trips.txt: unknown route_id "${routeId}"`);
-    tripsById.set(record.trip_id, lineIds.has(routeId) ? createTrip(record) : null);
+    const { route_id: routeId, service_id: serviceId } = record;
+    let trip = null;
+    try {
+      if (lineIds.has(routeId)) {
+        if (!calendarsById.has(serviceId)) throw new Error(`unknown service_id "${serviceId}"`);
+        trip = createTrip(record);
+      } else if (!routeIds.has(routeId)) {
+        throw new Error(`unknown route_id "${routeId}"`);
+      }
+    } catch (error) {
+      faults.push(`trips.txt: ${error.message}`);
+    }
+    tripsById.set(record.trip_id, trip);
   });
   await readStopTimes(archive, findTrip, stopsById);
-  if (archive.hasFile(FREQUENCIES_TABLE.fileName)) await readFrequencies(archive, findTrip);
+  await readFrequencies(archive, findTrip);
   return { trips: [...tripsById.values()].filter((trip) => trip !== null), faults };
 }
 

@@ -59,6 +59,28 @@ describe('entrances', () => {
     expect((await importEntrance('ENT_C', files)).platformSeconds).toBe(45);
   });
 
+  test.each([
+    ['traversal_time', ',-1'],
+    ['length', '-1,'],
+  ])('do not use a pathway with a negative %s', async (_, fields) => {
+    const files = { 'pathways.txt': appendRows([`5,ENT_W,PF_W,1,1,${fields}`]) };
+
+    expect((await importEntrance('ENT_W', files)).platformSeconds).toBe(60);
+  });
+
+  test.each([
+    [',', false],
+    ['38.9,', false],
+    ['N/A,N/A', false],
+    ['0,0', false],
+    ['38.9091,-77', false],
+    ['38.9089,-77', true],
+  ])('at "%s", with the station at 38.9,-77, are kept: %s', async (coordinates, isKept) => {
+    const files = { 'stops.txt': appendRows([`DOOR,Main St,,${coordinates},2,STN_E,`]) };
+
+    expect((await importEntrance('DOOR', files)) !== undefined).toBe(isKept);
+  });
+
   test('have no time without pathways.txt', async () => {
     expect((await importEntrance('ENT_W', { 'pathways.txt': null })).platformSeconds).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { unzipSync, Zip, ZipDeflate } from 'fflate';
+import { unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import { importSchedule } from '../../../gtfs/importSchedule';
 import { buildScheduleArchive } from '../../support/buildScheduleArchive';
@@ -37,6 +37,14 @@ test.each([
     'an extra column with quoted commas, quotes and newlines',
     transformRows((rows) => rows.map((row) => ['"é, ""b""\nc"', ...row])),
   ],
+  [
+    'a stray quote in an unquoted field',
+    transformRows((rows) => rows.map((row) => ['36" wide', ...row])),
+  ],
+  [
+    'a stray quote before a quoted newline',
+    transformRows((rows) => rows.map((row) => ['36" wide', '"a\nb"', ...row])),
+  ],
   ['whole numbers with a decimal point', transformFields((field) => field.replace(/^\d$/, '$&.0'))],
   ['single-digit hours', (text) => text.replace(/\b0(\d:\d\d:)/g, '$1')],
 ])('a schedule with %s imports the same', async (_, transformText) => {
@@ -47,6 +55,7 @@ test.each([
 
 test.each([
   ['a nested directory', { directory: 'export/gtfs/' }],
+  ['a nested directory with backslashes', { directory: 'export\\gtfs\\' }],
   ['stored entries', { level: 0 }],
   ['macOS resource forks', { files: { '__MACOSX/._stops.txt': 'binary' } }],
   [
@@ -61,17 +70,74 @@ test.each([
   expect(await importSchedule(buildScheduleArchive(options))).toEqual(await importFiles());
 });
 
-test('an archive that was written as a stream, with data descriptors, imports the same', async () => {
+describe.each(['calendar.txt', 'feed_info.txt', 'frequencies.txt', 'pathways.txt', 'shapes.txt'])(
+  '%s',
+  (fileName) => {
+    test.each([
+      ['a BOM', '\ufeff'],
+      ['blank lines', '\r\n \r\n'],
+    ])('with only %s counts as absent', async (_, content) => {
+      const transformText = (text, name) => (name === fileName ? content : text);
+      const archive = buildScheduleArchive({ files: { [fileName]: '' }, transformText });
+
+      expect(await importSchedule(archive)).toEqual(await importFiles({ [fileName]: null }));
+    });
+  },
+);
+
+// A streamed archive has its sizes in data descriptors, after each entry's data.
+function buildStreamedArchive(Entry, extraFiles) {
   const chunks = [];
   const zip = new Zip((_, chunk) => chunks.push(...chunk));
-  for (const [fileName, bytes] of Object.entries(unzipSync(buildScheduleArchive()))) {
-    const entry = new ZipDeflate(fileName);
+  const files = { ...unzipSync(buildScheduleArchive()), ...extraFiles };
+  for (const [fileName, bytes] of Object.entries(files)) {
+    const entry = new Entry(fileName);
     zip.add(entry);
     entry.push(bytes, true);
   }
   zip.end();
+  return Uint8Array.from(chunks);
+}
 
-  expect(await importSchedule(Uint8Array.from(chunks))).toEqual(await importFiles());
+test.each([
+  ['deflated entries', ZipDeflate, {}],
+  [
+    'a stored older feed',
+    ZipPassThrough,
+    { 'old.zip': buildScheduleArchive({ feedDate: '2025-06-24' }) },
+  ],
+])('a streamed archive with %s imports the same', async (_, Entry, extraFiles) => {
+  expect(await importSchedule(buildStreamedArchive(Entry, extraFiles))).toEqual(
+    await importFiles(),
+  );
+});
+
+// Moves the sizes and the offset of the last entry, feed_info.txt, to a zip64 extra field.
+function convertLastEntryToZip64(zipBytes) {
+  const buffer = Buffer.from(zipBytes);
+  const headerOffset = buffer.lastIndexOf('PK\x01\x02');
+  const endRecordOffset = buffer.lastIndexOf('PK\x05\x06');
+  const extraField = Buffer.concat([Buffer.from([1, 0, 24, 0]), Buffer.alloc(24)]);
+  const fieldOffsets = { originalSize: 24, size: 20, localHeaderOffset: 42 };
+  Object.values(fieldOffsets).forEach((fieldOffset, index) => {
+    extraField.writeUInt32LE(buffer.readUInt32LE(headerOffset + fieldOffset), 4 + 8 * index);
+    buffer.writeUInt32LE(0xffffffff, headerOffset + fieldOffset);
+  });
+  const extraLengthOffset = headerOffset + 30;
+  buffer.writeUInt16LE(extraField.length, extraLengthOffset);
+  return new Uint8Array(
+    Buffer.concat([
+      buffer.subarray(0, endRecordOffset),
+      extraField,
+      buffer.subarray(endRecordOffset),
+    ]),
+  );
+}
+
+test('an archive with a zip64 entry imports the same', async () => {
+  const archive = convertLastEntryToZip64(buildScheduleArchive());
+
+  expect(await importSchedule(archive)).toEqual(await importFiles());
 });
 
 test('quoted newlines and multi-byte characters survive the boundaries between slices', async () => {
