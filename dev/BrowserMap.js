@@ -13,7 +13,7 @@ const CONTAINER_STYLE = { position: 'absolute', inset: 0 };
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
-function clamp(value, min, max) {
+function limitValue(value, min, max) {
   return Math.min(max, Math.max(min, value));
 }
 
@@ -21,8 +21,8 @@ function clamp(value, min, max) {
 function constrainCenter({ lng, lat }, zoom) {
   const [west, south, east, north] = REGION_BOUNDS;
   return {
-    center: new LngLat(clamp(lng, west, east), clamp(lat, south, north)),
-    zoom: clamp(zoom ?? CAMERA_MIN_ZOOM, CAMERA_MIN_ZOOM, CAMERA_MAX_ZOOM),
+    center: new LngLat(limitValue(lng, west, east), limitValue(lat, south, north)),
+    zoom: limitValue(zoom ?? CAMERA_MIN_ZOOM, CAMERA_MIN_ZOOM, CAMERA_MAX_ZOOM),
   };
 }
 

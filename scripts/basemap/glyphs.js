@@ -2,12 +2,7 @@ import fs from 'node:fs';
 import { promisify } from 'node:util';
 import fontnik from 'fontnik';
 import { GLYPHS_PATH_TEMPLATE, MAP_FONTS } from '../../src/map/basemapFormat';
-
-const GLYPH_RANGES = [
-  [0, 255],
-  [256, 511],
-  [8192, 8447],
-];
+import { GLYPH_RANGES } from '../../src/map/glyphRanges';
 
 const FONT_WEIGHTS = { [MAP_FONTS.medium]: '500Medium', [MAP_FONTS.semibold]: '600SemiBold' };
 
@@ -15,14 +10,6 @@ const renderRange = promisify(fontnik.range);
 
 export function resolveFontPath(weight) {
   return require.resolve(`@expo-google-fonts/outfit/${weight}/Outfit_${weight}.ttf`);
-}
-
-/** On the phone, one character outside the bundled ranges fails its whole tile. */
-export function hasGlyphs(text) {
-  return [...text].every((character) => {
-    const codePoint = character.codePointAt(0);
-    return GLYPH_RANGES.some(([start, end]) => codePoint >= start && codePoint <= end);
-  });
 }
 
 /** Returns one `{ path, bytes }` for each font and glyph range. */

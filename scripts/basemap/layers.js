@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { hasGlyphs } from '../../src/map/glyphRanges';
 import { computeMetersPerPoint } from '../../src/map/mercator';
 import { REGION_BOUNDS } from '../../src/map/region';
-import { hasGlyphs } from './glyphs';
 
 const ROAD_MIN_ZOOMS = {
   motorway: 8,

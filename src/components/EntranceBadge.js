@@ -5,14 +5,17 @@ import { FONTS, RADIUS } from '../config/theme';
 import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 
-/** The letter on the entrance's real sign if it has one, otherwise an elevator or exit icon. */
+/** As on the map: a round icon for an elevator, else the letter of the real sign or an exit icon. */
 export function EntranceBadge({ entrance, isHighlighted = false }) {
   const palette = usePalette();
   const Icon = entrance.isElevator ? Accessibility : LogOut;
   const backgroundColor = isHighlighted ? palette.accent : palette.text;
   return (
-    <View aria-hidden style={[styles.badge, { backgroundColor }]}>
-      {entrance.signLetter ? (
+    <View
+      aria-hidden
+      style={[styles.badge, entrance.isElevator && styles.elevator, { backgroundColor }]}
+    >
+      {entrance.signLetter && !entrance.isElevator ? (
         <AppText variant="row" color="surface" allowFontScaling={false} style={styles.letter}>
           {entrance.signLetter}
         </AppText>
@@ -31,5 +34,6 @@ const styles = StyleSheet.create({
     height: 32,
     borderRadius: RADIUS.small,
   },
+  elevator: { borderRadius: RADIUS.pill },
   letter: { fontFamily: FONTS.bold },
 });

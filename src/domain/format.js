@@ -80,9 +80,8 @@ export function formatAge(ageMs) {
 }
 
 export function formatSeconds(totalSeconds) {
-  const roundedSeconds = Math.round(totalSeconds / 5) * 5;
-  const minutes = Math.floor(roundedSeconds / 60);
-  const seconds = roundedSeconds % 60;
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = totalSeconds % 60;
   if (minutes === 0) return `${seconds} s`;
   return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
 }
@@ -94,4 +93,11 @@ export function formatCount(count, noun) {
 export function formatStepFreeStatus({ wheelchair }) {
   if (wheelchair === null) return 'Step-free access unknown';
   return wheelchair ? 'Step-free' : 'Not step-free';
+}
+
+/** An elevator's badge shows an icon, so its sign letter goes in the text. */
+export function formatEntranceDetail(entrance) {
+  const stepFreeStatus = formatStepFreeStatus(entrance);
+  const hasLetterInText = entrance.isElevator && entrance.signLetter;
+  return hasLetterInText ? `Exit ${entrance.signLetter} · ${stepFreeStatus}` : stepFreeStatus;
 }

@@ -9,7 +9,7 @@ export const ENTRANCE_MIN_ZOOM = 16;
 const ENTRANCE_ZOOM = 18;
 const NEIGHBORHOOD_ZOOM = 13.5;
 const CITY_ZOOM = 10.2;
-const WALK_MAX_ZOOM = 16.3;
+const WALK_MAX_ZOOM = 16.05;
 
 // iOS converts a zoom to an altitude and back, which could leave exactly 16 just below it.
 const STATION_ZOOMS = { min: ENTRANCE_MIN_ZOOM + 0.05, max: 17.2 };

@@ -11,10 +11,11 @@ import { useServices } from '../hooks/useServices';
 import { toPoint } from '../map/geojson';
 import { findPressedMarker } from '../map/hitTest';
 import { selectNetworkIndex } from '../store/schedule';
+import { MapAttribution } from './map/MapAttribution';
 import { MapCanvas } from './map/MapCanvas';
 import { MapControls } from './map/MapControls';
-import { MapAttribution, StatusBarScrim } from './map/MapEdges';
 import { SelectionCard } from './map/SelectionCard';
+import { StatusBarScrim } from './map/StatusBarScrim';
 import { useLocateRider } from './map/useLocateRider';
 import { useMapView } from './map/useMapView';
 import { useViewports } from './map/useViewports';
@@ -47,15 +48,15 @@ export function MapScreen({ navigation, route }) {
     } else if (marker.kind === 'train') {
       navigation.navigate('Train', { tripKey: marker.id });
     } else if (marker.kind === 'station') {
-      view.select({ type: 'station', stationId: marker.id }, press.zoom);
+      view.selectTarget({ type: 'station', stationId: marker.id }, press.zoom);
     } else {
-      view.select({ type: 'entrance', entranceId: marker.id }, press.zoom);
+      view.selectTarget({ type: 'entrance', entranceId: marker.id }, press.zoom);
     }
   }
 
   function handleLongPress({ coordinates, zoom }) {
     playHaptic('medium');
-    view.select({ type: 'pin', pin: toPoint(coordinates) }, zoom);
+    view.selectTarget({ type: 'pin', pin: toPoint(coordinates) }, zoom);
   }
 
   function handleBasemapError(error) {

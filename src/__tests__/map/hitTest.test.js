@@ -33,13 +33,19 @@ test.each([
   [9, 'station'],
   [14, 'train'],
 ])(
-  'with a northbound train at a station, a press %i points east finds the %s',
+  'with a northbound train drawn 13 points east of a station, a press %i points east finds the %s',
   (pointsEast, kind) => {
-    const features = [buildMarker('train', 0, { bearing: 0 }), buildMarker('station', 0)];
+    const features = [buildMarker('train', 8, { bearing: 0 }), buildMarker('station', 0)];
 
     expect(pressAt(pointsEast, features).kind).toBe(kind);
   },
 );
+
+test('a train that stands under a station marker leaves the press to the station', () => {
+  const features = [buildMarker('train', 0, { bearing: 0 }), buildMarker('station', 0)];
+
+  expect(pressAt(5, features).kind).toBe('station');
+});
 
 test('a press on the background finds no marker', () => {
   expect(pressAt(0, [])).toBeNull();

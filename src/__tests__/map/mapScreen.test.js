@@ -104,7 +104,7 @@ test('a pressed entrance shows its full name and step-free status', async () => 
   await pressFeature('entrance-markers', 'ENT_A01_C01_N_EL');
 
   expect(getCard().getByText('12th & G St NW elevator')).toBeOnTheScreen();
-  expect(getCard().getByText('Step-free')).toBeOnTheScreen();
+  expect(getCard().getByText('Exit A · Step-free')).toBeOnTheScreen();
 });
 
 describe('"On map"', () => {

@@ -47,6 +47,17 @@ describe.each(['light', 'dark'])('the %s style', (scheme) => {
     expect(validateStyleMin(style)).toEqual([]);
   });
 
+  // The validator accepts a number, but the Android bridge reads an array and throws.
+  test('sets no numeric icon-padding', async () => {
+    await openMap(scheme);
+
+    const layers = getWholeStyle().layers.filter(
+      ({ layout }) => typeof layout?.['icon-padding'] === 'number',
+    );
+
+    expect(layers.map(({ id }) => id)).toEqual([]);
+  });
+
   test('names only bundled images', async () => {
     await openMap(scheme);
     await longPressMap([-77.0293, 38.89655]);

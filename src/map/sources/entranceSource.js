@@ -17,7 +17,6 @@ const ENTRANCE_LAYERS = [
         [18, 1.2 / MARKER_PIXEL_RATIO],
       ]),
       'icon-allow-overlap': true,
-      'icon-padding': 0,
       'symbol-sort-key': selectByFlag('isSelected', 1, 0),
     },
   },

@@ -1,6 +1,7 @@
 import { MAP_FONTS } from '../basemapFormat';
 import { ENTRANCE_MIN_ZOOM } from '../camera';
 import { createFeatureCollection, createLineFeature, createPointFeature } from '../geojson';
+import { removeMissingGlyphs } from '../glyphRanges';
 import { deriveByZoom, interpolateByZoom, matchKind } from '../style/expressions';
 import { MAP_COLORS } from '../style/mapColors';
 import { OBSTACLE_LAYERS } from './obstacleLayers';
@@ -101,7 +102,7 @@ function createLabelLayers(colors) {
         ]),
         'text-max-width': 8,
         'text-variable-anchor': ['top', 'left', 'right', 'bottom', ...DIAGONAL_ANCHORS],
-        'text-radial-offset': 1.6,
+        'text-radial-offset': 1.85,
         'text-padding': 1,
         // With variable anchors, a label overlaps only after every anchor has collided.
         'text-allow-overlap': true,
@@ -116,7 +117,7 @@ function createStationFeature(station) {
   return createPointFeature(station, {
     kind: isMajor ? 'majorStation' : 'station',
     id: station.id,
-    label: station.shortName,
+    label: removeMissingGlyphs(station.shortName),
     scale: station.scale,
     rank: -station.lineIds.length,
   });
@@ -128,7 +129,11 @@ export function createLabelSource({ stations, geometry, networkIndex, scheme }) 
     createLineFeature(segment.coordinates, { kind: 'track' }),
   );
   const entranceFeatures = networkIndex.entrances.map((entrance) =>
-    createPointFeature(entrance, { kind: 'entrance', id: entrance.id, label: entrance.shortName }),
+    createPointFeature(entrance, {
+      kind: 'entrance',
+      id: entrance.id,
+      label: removeMissingGlyphs(entrance.shortName),
+    }),
   );
   return {
     id: 'labels',

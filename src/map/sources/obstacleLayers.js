@@ -10,7 +10,7 @@ function createObstacleLayer(id, filter, layout) {
     type: 'symbol',
     maxzoom: CURBSIDE_NAME_ZOOM,
     filter,
-    layout: { 'icon-image': 'sector-1', 'icon-allow-overlap': true, 'icon-padding': 0, ...layout },
+    layout: { 'icon-image': 'sector-1', 'icon-allow-overlap': true, ...layout },
     // MapLibre Native does not place a layer whose opacity is 0.
     paint: { 'icon-opacity': 0.01 },
   };

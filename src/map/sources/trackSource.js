@@ -11,6 +11,8 @@ const LANE_ORDER = ['ORANGE', 'SILVER', 'BLUE', 'YELLOW', 'GREEN'];
 
 /** The part of a segment, at the end with fewer lines, over which a line changes lanes. */
 const TRANSITION_FRACTION = 0.35;
+// 0 centers a lane change on its segment, and 1 puts it at the end with fewer lines.
+const TRANSITION_BIAS = 0.9;
 const TRANSITION_STEP_COUNT = 16;
 
 const LANE_WIDTHS = [
@@ -71,7 +73,7 @@ function createLineFeatures(segments, segment, line) {
 
   // Branches share their first stretch of track, so a line keeps its lane until they have parted.
   const side = Math.sign(fromLineIds.length - toLineIds.length);
-  const startFraction = ((1 + side * 0.9) * (1 - TRANSITION_FRACTION)) / 2;
+  const startFraction = ((1 + side * TRANSITION_BIAS) * (1 - TRANSITION_FRACTION)) / 2;
   const fractions = Array.from(
     { length: TRANSITION_STEP_COUNT },
     (_, index) => startFraction + (TRANSITION_FRACTION * index) / TRANSITION_STEP_COUNT,

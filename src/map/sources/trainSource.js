@@ -7,12 +7,12 @@ import { MAP_COLORS } from '../style/mapColors';
 
 export const TRAIN_LAYER_ID = 'trains';
 
-/** In points. Trains run on the right of the track, which keeps them clear of station markers. */
-export const TRAIN_OFFSET = 13;
+/** In points. Trains keep right on the track, and labels keep clear of the track. */
+export const TRAIN_OFFSET = 5;
 
-const TRAIN_MIN_ZOOM = 11;
+const TRAIN_MIN_ZOOM = 12;
 const TRAIN_SCALES = [
-  [TRAIN_MIN_ZOOM, 0.65],
+  [TRAIN_MIN_ZOOM, 0.75],
   [13, 1],
   [17, 1.35],
 ];

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { findBestExit } from '../../domain/exits';
-import { formatDistanceLabel, formatStepFreeStatus } from '../../domain/format';
+import { formatDistanceLabel, formatEntranceDetail } from '../../domain/format';
 import { selectNetworkIndex } from '../../store/schedule';
 import { selectSettings } from '../../store/settings';
 import { ExitDetails } from './ExitDetails';
@@ -38,7 +38,7 @@ export function BestExitAdvice({ selection: { bestExit, station, pin }, originSt
         station={station}
         entrance={entrance}
         title={`Best exit: ${entrance.name}`}
-        detail={`${describeDistance(bestExit, units)}\n${formatStepFreeStatus(entrance)}`}
+        detail={`${describeDistance(bestExit, units)}\n${formatEntranceDetail(entrance)}`}
       />
       {originStation && originStation.id !== station.id && (
         <OriginExit station={originStation} pin={pin} />

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Maximize from 'lucide-react-native/icons/maximize';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -48,7 +48,7 @@ export function MapControls({ originStation, onBack, onLocate, onShowSystem }) {
           onPress={onLocate}
         />
         <IconButton
-          icon={Maximize}
+          icon={Waypoints}
           label="Show the whole system"
           variant="floating"
           style={outline}

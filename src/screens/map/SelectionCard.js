@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NoticeBar } from '../../components/NoticeBar';
 import { SPACE } from '../../config/theme';
-import { formatStepFreeStatus } from '../../domain/format';
+import { formatEntranceDetail } from '../../domain/format';
 import { OfflineNotice } from '../shared/OfflineNotice';
 import { StationPredictions } from '../shared/StationPredictions';
 import { BestExitAdvice } from './BestExitAdvice';
@@ -28,7 +28,7 @@ function EntranceSummary({ selection: { station, entrance } }) {
       station={station}
       entrance={entrance}
       title={entrance.name}
-      detail={formatStepFreeStatus(entrance)}
+      detail={formatEntranceDetail(entrance)}
     />
   );
 }

@@ -58,8 +58,8 @@ export function useMapSources(selection, scheme) {
   return [
     networkSources.tracks,
     selectionSources.highlight,
-    trainSource,
     networkSources.labels,
+    trainSource,
     networkSources.stations,
     riderSource,
     selectionSources.entrances,

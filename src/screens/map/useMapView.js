@@ -28,7 +28,7 @@ export function useMapView(focus, viewports) {
     [view.selection, networkIndex, stepFreeOnly],
   );
 
-  function select(nextSelection, currentZoom) {
+  function selectTarget(nextSelection, currentZoom) {
     const { pin, entrance, station } = resolveSelection(nextSelection, networkIndex, stepFreeOnly);
     setView({
       selection: nextSelection,
@@ -56,7 +56,7 @@ export function useMapView(focus, viewports) {
   return {
     selection,
     camera,
-    select,
+    selectTarget,
     showExits,
     clearSelection: () => setView({ ...view, selection: null }),
     showSystem: () => showWithoutCard(frameSystem, networkIndex),

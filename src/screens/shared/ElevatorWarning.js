@@ -3,14 +3,17 @@ import { IconLabel } from '../../components/IconLabel';
 import { formatCount } from '../../domain/format';
 import { useStationOutages } from '../../hooks/useStationOutages';
 
-/** Accompanies step-free advice, unless the outage feed reports no elevator out at `station`. */
-export function ElevatorWarning({ station }) {
+/** Returns the warning's text, or null if the outage feed reports no elevator out at `station`. */
+export function useElevatorWarning(station) {
   const { status, elevators } = useStationOutages(station);
-  if (status === 'known' && elevators.length === 0) return null;
+  if (status !== 'known') return 'Elevator status unknown';
+  return elevators.length > 0
+    ? `${formatCount(elevators.length, 'elevator')} out at this station`
+    : null;
+}
 
-  const text =
-    status === 'known'
-      ? `${formatCount(elevators.length, 'elevator')} out at this station`
-      : 'Elevator status unknown';
-  return <IconLabel icon={TriangleAlert} text={text} color="warning" variant="label" />;
+/** Accompanies step-free advice. */
+export function ElevatorWarning({ station }) {
+  const text = useElevatorWarning(station);
+  return text && <IconLabel icon={TriangleAlert} text={text} color="warning" variant="label" />;
 }
