@@ -38,8 +38,8 @@ export async function typeText(name, text) {
   input.dispatchEvent(new Event('input', { bubbles: true }));
 }
 
-export async function scrollToHeading(text) {
-  (await findElement('[role=heading]', text)).scrollIntoView({ block: 'center' });
+export async function scrollToHeading(text, block = 'center') {
+  (await findElement('[role=heading]', text)).scrollIntoView({ block });
 }
 
 /** Drags a control to the left by `distance` pixels, and holds it there unless `shouldRelease`. */

@@ -23,7 +23,7 @@ export const ALERT_STATES = {
   'alerts-expanded': {
     feed: { alerts: ACTIVE_ALERTS },
     services: { initialAlertId: DELAY_ALERT.id },
-    expectedText: 'Read more',
+    expectedText: 'Open in browser',
   },
   'alerts-upcoming': {
     feed: { alerts: [DELAY_ALERT, WEEKEND_ALERT] },

@@ -41,7 +41,7 @@ export const STATION_STATES = {
   }),
   'station-several-alerts': buildStationState(METRO_CENTER, {
     feed: { alerts: [DELAY_ALERT, SINGLE_TRACKING_ALERT] },
-    expectedText: '+1 more alert',
+    expectedText: 'Also: Single tracking on Red',
   }),
   'station-leave-time': buildStationState(FOGGY_BOTTOM, {
     location: NEAR_FOGGY_BOTTOM,
@@ -50,7 +50,10 @@ export const STATION_STATES = {
   }),
   'station-leave-breakdown': buildStationState(FOGGY_BOTTOM, {
     location: NEAR_FOGGY_BOTTOM,
-    steps: (page) => page.press('Leave '),
+    steps: async (page) => {
+      await page.press('Leave ');
+      await page.scrollToHeading('Toward Franconia', 'end');
+    },
     expectedText: 'Entrance to platform',
   }),
   'station-offline': buildStationState(FOGGY_BOTTOM, {

@@ -1,28 +1,36 @@
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../config/theme';
+import { describeLines } from '../domain/accessibilityLabels';
 import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
-import { LineDisc } from './LineDisc';
+import { LineDiscs } from './LineDisc';
 import { Touchable } from './Touchable';
 
-/** A selectable pill, with the disc of `line` if given. `role` is "radio" or "checkbox". */
-export function Chip({ label, line, role, isSelected, onPress }) {
+const SELECTED_COLORS = { background: 'text', border: 'text', label: 'surface' };
+const UNSELECTED_COLORS = { background: 'surface', border: 'outline', label: 'text' };
+
+/** A selectable pill with the discs of `lines`, a `label`, or both. `role` is radio or checkbox. */
+export function Chip({ label, lines, role, isSelected, onPress }) {
   const palette = usePalette();
-  const colorStyle = isSelected
-    ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
-    : { backgroundColor: palette.surface, borderColor: palette.outline };
+  const colors = isSelected ? SELECTED_COLORS : UNSELECTED_COLORS;
+  const colorStyle = {
+    backgroundColor: palette[colors.background],
+    borderColor: palette[colors.border],
+  };
   return (
     <Touchable
       role={role}
-      aria-label={line ? `${label} line` : label}
+      aria-label={lines ? describeLines(lines) : label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, line && styles.chipWithDisc, colorStyle]}
+      style={[styles.chip, lines && styles.chipWithDiscs, colorStyle]}
     >
-      {line && <LineDisc line={line} />}
-      <AppText variant="label" color={isSelected ? 'accent' : 'text'}>
-        {label}
-      </AppText>
+      {lines && <LineDiscs isDecorative lines={lines} />}
+      {label && (
+        <AppText variant="label" color={colors.label} style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -31,11 +39,12 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
+    gap: SPACE.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACE.lg,
-    borderWidth: 1.5,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
-  chipWithDisc: { paddingLeft: 10, paddingRight: 14 },
+  chipWithDiscs: { paddingHorizontal: 10 },
+  label: { paddingHorizontal: SPACE.xs },
 });

@@ -4,10 +4,10 @@ import { AppText } from './AppText';
 import { VaultIllustration } from './VaultIllustration';
 
 /** An illustration, a title, a message, and the next actions as children. */
-export function EmptyState({ icon, title, message, children }) {
+export function EmptyState({ icon, tone, title, message, children }) {
   return (
     <View style={styles.container}>
-      <VaultIllustration icon={icon} />
+      <VaultIllustration icon={icon} tone={tone} />
       <AppText role="heading" variant="cardTitle" style={[styles.text, styles.title]}>
         {title}
       </AppText>

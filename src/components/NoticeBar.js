@@ -37,7 +37,12 @@ export function NoticeBar({
           </AppText>
         ) : null}
         {footnote ? (
-          <AppText variant="label" color={colors.title} style={styles.footnote}>
+          <AppText
+            variant="label"
+            color={colors.title}
+            numberOfLines={numberOfLines}
+            style={styles.footnote}
+          >
             {footnote}
           </AppText>
         ) : null}

@@ -11,7 +11,7 @@ import { usePalette } from '../hooks/usePalette';
 import { Card, Divider } from './Card';
 
 const PULSE_MS = 800;
-const DESTINATION_WIDTHS = ['62%', '44%', '54%'];
+const DESTINATION_WIDTHS = ['62%', '44%', '54%', '48%'];
 
 function Pulse({ style, children }) {
   const opacity = useSharedValue(1);

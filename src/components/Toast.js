@@ -34,8 +34,8 @@ export function Toast({ message, actionLabel, onAction }) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SPACE.lg,
-    right: SPACE.lg,
+    left: SPACE.xxl,
+    right: SPACE.xxl,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.medium,

@@ -9,9 +9,11 @@ const WIDTH = 168;
 const HEIGHT = 112;
 const DISC_SIZE = 64;
 
-/** An icon that rises into the mouth of a station vault. */
-export function VaultIllustration({ icon: Icon }) {
+/** An icon that rises into the mouth of a station vault. `tone` is accent or warning. */
+export function VaultIllustration({ icon: Icon, tone = 'accent' }) {
   const palette = usePalette();
+  const color = palette[tone];
+  const tintColor = tone === 'warning' ? palette.warningTint : palette.accentTint;
   const offsetY = useSharedValue(16);
   const riseStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -21,18 +23,18 @@ export function VaultIllustration({ icon: Icon }) {
 
   return (
     <View aria-hidden style={styles.illustration}>
-      <View style={[styles.vault, { backgroundColor: palette.accentTint }]}>
+      <View style={[styles.vault, { backgroundColor: tintColor }]}>
         <VaultPattern
           size={WIDTH}
           innerRadius={44}
           arcCount={4}
           ribCount={24}
-          color={palette.accent}
+          color={color}
           opacity={0.28}
         />
       </View>
-      <View style={[styles.platform, { backgroundColor: palette.accent }]} />
-      <Animated.View style={[styles.disc, { backgroundColor: palette.accent }, riseStyle]}>
+      <View style={[styles.platform, { backgroundColor: color }]} />
+      <Animated.View style={[styles.disc, { backgroundColor: color }, riseStyle]}>
         <Icon size={30} color={palette.onAccent} />
       </Animated.View>
     </View>

@@ -13,12 +13,14 @@ export const ABBREVIATIONS = new Map([
 
 /** Airport codes, former names and landmarks, keyed by whole words of the station's name. */
 export const STATION_ALIASES = [
-  ['national airport', 'dca reagan'],
+  ['national airport', 'dca'],
   ['dulles', 'iad'],
   ['gallery place', 'chinatown'],
-  ['woodley park', 'zoo adams morgan'],
+  ['woodley park', 'zoo'],
+  ['woodley park', 'adams morgan'],
   ['mt vernon', 'convention center'],
-  ['archives', 'navy memorial penn quarter'],
+  ['archives', 'navy memorial'],
+  ['archives', 'penn quarter'],
   ['north bethesda', 'white flint'],
   ['hyattsville crossing', 'prince georges plaza'],
   ['college park', 'umd'],

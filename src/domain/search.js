@@ -1,5 +1,8 @@
 import { ABBREVIATIONS, STATION_ALIASES } from '../config/searchTerms';
 
+// An alias is not on screen, so a match on its first letters would look like a fault.
+const MIN_ALIAS_QUERY_LENGTH = 3;
+
 function splitWords(text) {
   return text
     .normalize('NFD')
@@ -14,11 +17,16 @@ export function buildSearchIndex(stations) {
     const nameWords = splitWords(station.name);
     const phrase = nameWords.join(' ');
     const fullWords = nameWords.flatMap((word) => ABBREVIATIONS.get(word) ?? []);
-    const aliasWords = STATION_ALIASES.filter(([key]) =>
-      ` ${phrase} `.includes(` ${key} `),
-    ).flatMap(([, aliases]) => aliases.split(' '));
-    const words = [...nameWords, ...fullWords, ...aliasWords];
-    return { station, phrase, joinedName: nameWords.join(''), words };
+    const aliases = STATION_ALIASES.filter(([key]) => ` ${phrase} `.includes(` ${key} `)).map(
+      ([, alias]) => alias,
+    );
+    return {
+      station,
+      phrase,
+      joinedName: nameWords.join(''),
+      words: [...nameWords, ...fullWords],
+      aliases,
+    };
   });
 }
 
@@ -28,10 +36,12 @@ export function searchStations(searchIndex, { query, lineId }) {
   const queryPhrase = queryWords.join(' ');
   const joinedQuery = queryWords.join('');
 
-  function matchesQuery({ phrase, joinedName, words }) {
+  function matchesQuery({ phrase, joinedName, words, aliases }) {
     return (
       phrase.includes(queryPhrase) ||
       joinedName.startsWith(joinedQuery) ||
+      (queryPhrase.length >= MIN_ALIAS_QUERY_LENGTH &&
+        aliases.some((alias) => alias.startsWith(queryPhrase))) ||
       queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)))
     );
   }

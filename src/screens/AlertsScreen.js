@@ -8,7 +8,6 @@ import { selectAlertFeed } from '../store/feeds';
 import { AlertCard } from './alerts/AlertCard';
 import { AlertListStatus } from './alerts/AlertListStatus';
 import { BackToStationButton } from './alerts/BackToStationButton';
-import { FeedAge } from './shared/FeedAge';
 import { listStyles } from './shared/listStyles';
 import { TabLayout } from './shared/TabLayout';
 
@@ -28,7 +27,7 @@ export function AlertsScreen({ navigation, route }) {
   }
 
   return (
-    <TabLayout title="Alerts" subtitle={<FeedAge selectFeed={selectAlertFeed} />}>
+    <TabLayout title="Alerts" selectFeed={selectAlertFeed}>
       <ScrollView
         ref={scrollRef}
         refreshControl={<RefreshControl {...refreshProps} />}

@@ -2,7 +2,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/SearchField';
@@ -51,11 +50,8 @@ export function AllStationsScreen() {
     );
   }
 
-  const subtitle = (
-    <AppText variant="secondary" color="secondaryText" aria-live="polite">
-      {formatCount(matches.length, 'station') + (lineName ? ` on the ${lineName} Line` : '')}
-    </AppText>
-  );
+  const subtitle =
+    formatCount(matches.length, 'station') + (lineName ? ` on the ${lineName} Line` : '');
 
   return (
     <TabLayout title="All Stations" subtitle={subtitle}>

@@ -12,6 +12,7 @@ export function ErrorScreen({ resetErrorBoundary }) {
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           icon={CircleAlert}
+          tone="warning"
           title="Something went wrong"
           message="Railcue couldn’t show this screen. Your favorites and settings are safe."
         >

@@ -6,7 +6,6 @@ import { EmptyState } from '../components/EmptyState';
 import { StarIcon } from '../components/StarIcon';
 import { selectFavorites } from '../store/favorites';
 import { FavoriteList } from './favorites/FavoriteList';
-import { FeedAge } from './shared/FeedAge';
 import { listStyles } from './shared/listStyles';
 import { StorageNotice } from './shared/StorageNotice';
 import { TabLayout } from './shared/TabLayout';
@@ -16,7 +15,10 @@ export function FavoritesScreen() {
   const favorites = useSelector(selectFavorites);
 
   return (
-    <TabLayout title="Favorites" subtitle={<FeedAge />}>
+    <TabLayout
+      title="Favorites"
+      subtitle={favorites.length > 0 ? null : 'Your stations, one tap away'}
+    >
       {favorites.length > 0 ? (
         <FavoriteList favorites={favorites} />
       ) : (

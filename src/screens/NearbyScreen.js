@@ -7,7 +7,6 @@ import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { requestLocation, selectLocation } from '../store/location';
 import { LocationStatus } from './nearby/LocationStatus';
 import { NearbyStations } from './nearby/NearbyStations';
-import { FeedAge } from './shared/FeedAge';
 import { listStyles } from './shared/listStyles';
 import { TabLayout } from './shared/TabLayout';
 
@@ -24,7 +23,7 @@ export function NearbyScreen() {
   );
 
   return (
-    <TabLayout title="Nearby" subtitle={<FeedAge />}>
+    <TabLayout title="Nearby" subtitle={status === 'ready' ? null : 'The closest stations'}>
       <ScrollView
         ref={scrollRef}
         refreshControl={<RefreshControl {...refreshProps} />}

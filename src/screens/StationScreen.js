@@ -11,7 +11,6 @@ import { OfflineNotice } from './shared/OfflineNotice';
 import { StackLayout } from './shared/StackLayout';
 import { ExitSection } from './station/ExitSection';
 import { OutageSection } from './station/OutageSection';
-import { SavedMinutesSection } from './station/SavedMinutesSection';
 import { StationAlerts } from './station/StationAlerts';
 import { StationArrivals } from './station/StationArrivals';
 import { StationLayout } from './station/StationLayout';
@@ -36,7 +35,6 @@ function StationDetail({ station }) {
       <StationArrivals station={station} />
       {isAfterFirstFrame && (
         <>
-          <SavedMinutesSection station={station} />
           <ExitSection station={station} />
           <OutageSection station={station} />
           <TimetableSection station={station} />

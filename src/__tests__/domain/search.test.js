@@ -18,6 +18,7 @@ test.each([
   ['iad', 'Washington Dulles International Airport'],
   ['courthouse', 'Court House'],
   ['chinatown', 'Gallery Place'],
+  ['convention cen', 'Mt Vernon Sq'],
   ['Dúpont', 'Dupont Circle'],
   ['osslyn', 'Rosslyn'],
   ['street king', 'King St-Old Town'],

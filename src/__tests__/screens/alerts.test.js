@@ -61,7 +61,7 @@ test('an expanded alert opens its link', async () => {
   const { systemLinks } = await openAlerts([buildAlert({ url: 'https://example.com/status' })]);
   await press(/Delays on Red/);
 
-  await press('Read more', 'link');
+  await press('Open in browser', 'link');
 
   expect(systemLinks.calls).toEqual([{ type: 'url', url: 'https://example.com/status' }]);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildGlenmontTrip, createTripSource, METRO_CENTER_LINK } from '../support/appFixtures';
 import { advanceTime, getButtonLabels, press, queryHeading, renderApp } from '../support/renderApp';
 
-const STOP_ROW = /, (\d+:\d\d|skipped)/;
+const STOP_ROW = /, (\d+:\d\d|skipped|not served)/;
 
 const SHORT_TURN = buildGlenmontTrip(300, {
   stops: [
@@ -26,17 +26,29 @@ test('an arrival opens its remaining stops with times and transfers', async () =
   await openTrain();
 
   expect(getButtonLabels(STOP_ROW)).toEqual([
-    'Metro Center, 5:05, transfer to Blue, Orange, Silver lines',
+    'Metro Center, 5:05, your station, transfer to Blue, Orange, Silver lines',
     'Gallery Place, 5:07, transfer to Green, Yellow lines',
     'Glenmont, 5:35',
   ]);
 });
 
-test('a train that is turned short says where it ends and marks the skipped stops', async () => {
+test('a train that is turned short says where it ends and marks the stops beyond', async () => {
   await openTrain(SHORT_TURN);
 
   expect(screen.getByText('This train ends early, at Gallery Place')).toBeVisible();
-  expect(getButtonLabels(STOP_ROW).at(-1)).toBe('Glenmont, skipped');
+  expect(getButtonLabels(STOP_ROW).at(-1)).toBe('Glenmont, not served');
+});
+
+test('a stop that the train passes through is marked as skipped', async () => {
+  const stops = [
+    ['PF_A01_1', 300],
+    ['PF_B01_1', null, 'SKIPPED'],
+    ['PF_B11_C', 1800],
+  ];
+
+  await openTrain(buildGlenmontTrip(300, { stops }));
+
+  expect(getButtonLabels(STOP_ROW)[1]).toBe('Gallery Place, skipped');
 });
 
 test('a stop opens its station', async () => {

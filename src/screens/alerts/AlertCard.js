@@ -10,7 +10,6 @@ import { Card } from '../../components/Card';
 import { ExpandIndicator } from '../../components/ExpandIndicator';
 import { IconLabel } from '../../components/IconLabel';
 import { LineDiscs } from '../../components/LineDisc';
-import { LineStripe } from '../../components/LineStripe';
 import { Row } from '../../components/Row';
 import { SPACE } from '../../config/theme';
 import { describeLines } from '../../domain/accessibilityLabels';
@@ -45,7 +44,6 @@ export function AlertCard({ alert, isUpcoming = false, isRequested = false, onRe
 
   return (
     <Card onLayout={handleLayout}>
-      <LineStripe lines={lines} />
       <Row
         aria-expanded={isExpanded}
         accessibilityHint={lines.length > 0 ? describeLines(lines) : undefined}
@@ -66,7 +64,7 @@ export function AlertCard({ alert, isUpcoming = false, isRequested = false, onRe
         <IconLabel
           icon={isUpcoming ? CalendarClock : Clock}
           text={period}
-          color={isUpcoming ? 'accent' : 'warning'}
+          color={isUpcoming ? 'text' : 'warning'}
           variant="label"
         />
       </Row>
@@ -74,7 +72,7 @@ export function AlertCard({ alert, isUpcoming = false, isRequested = false, onRe
         <Button
           role="link"
           variant="secondary"
-          label="Read more"
+          label="Open in browser"
           onPress={() => dispatch(openWebPage(alert.url))}
           style={styles.link}
         />
@@ -88,8 +86,7 @@ const styles = StyleSheet.create({
     flexDirection: 'column',
     alignItems: 'stretch',
     gap: SPACE.sm,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.lg,
+    paddingVertical: SPACE.lg,
   },
   topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   link: { marginHorizontal: SPACE.lg, marginBottom: SPACE.lg },

@@ -57,6 +57,7 @@ export function AlertListStatus({
     return (
       <EmptyState
         icon={CloudOff}
+        tone="warning"
         title={UNCHECKED_TITLE}
         message="There may be disruptions that we can’t see. We’ll keep trying."
       >

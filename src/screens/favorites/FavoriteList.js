@@ -70,6 +70,6 @@ export function FavoriteList({ favorites }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  notices: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
   hint: { padding: SPACE.lg, paddingTop: SPACE.sm, textAlign: 'center' },
 });

@@ -22,7 +22,7 @@ const EXPLANATIONS = {
     icon: MapPinOff,
     title: 'Location access is off',
     message:
-      'Railcue uses your location only to find the closest stations. Allow it in Settings, or pick a station yourself.',
+      'Railcue uses your location only to find the closest stations. Allow it in your phone’s settings, or pick a station yourself.',
     actionLabel: 'Open system settings',
     action: openSystemSettings,
   },

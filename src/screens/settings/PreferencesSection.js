@@ -41,7 +41,7 @@ export function PreferencesSection() {
         </ControlRow>
         <SwitchRow
           title="Step-free exits only"
-          detail="For best exits and leave times."
+          detail="Applies to best exits and leave times."
           value={settings.stepFreeOnly}
           onChange={(stepFreeOnly) => dispatch(changeSettings({ stepFreeOnly }))}
         />

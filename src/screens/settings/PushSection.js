@@ -25,7 +25,7 @@ const NOTICES = {
     tone: 'warning',
     icon: BellOff,
     title: 'Push alerts couldn’t be turned on',
-    detail: 'The alert service declined the request. Try again later.',
+    detail: 'The alert service isn’t available. Try again later.',
   },
   relayUnreachable: {
     icon: CloudOff,
@@ -53,7 +53,7 @@ export function PushSection() {
       <ListCard>
         <SwitchRow
           title="Push alerts"
-          detail="Your phone checks in the background, so an alert can be late or missed."
+          detail="For delays on your lines. Your phone checks in the background, so an alert can be late or missed."
           value={pushEnabled}
           onChange={(isEnabled) => dispatch(setPushEnabled(isEnabled))}
         />
@@ -64,7 +64,7 @@ export function PushSection() {
                 key={line.id}
                 role="checkbox"
                 label={line.name}
-                line={line}
+                lines={[line]}
                 isSelected={subscribedLineIds.includes(line.id)}
                 onPress={() => dispatch(toggleLineSubscription(line.id))}
               />

@@ -79,7 +79,7 @@ export function StationCard({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.lg, paddingTop: 14, paddingBottom: 10 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   lineRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

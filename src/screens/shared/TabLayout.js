@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { SPACE } from '../../config/theme';
+import { FeedAge } from './FeedAge';
 
-/** The large title, `subtitle` element and Settings button above a tab's content. */
-export function TabLayout({ title, subtitle, children }) {
+/** The header above a tab's content. Without a `subtitle` it shows the age of the tab's feed. */
+export function TabLayout({ title, subtitle, selectFeed, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
@@ -17,7 +18,13 @@ export function TabLayout({ title, subtitle, children }) {
           <AppText role="heading" variant="screenTitle">
             {title}
           </AppText>
-          {subtitle}
+          {subtitle ? (
+            <AppText variant="secondary" color="secondaryText" maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </AppText>
+          ) : (
+            <FeedAge selectFeed={selectFeed} />
+          )}
         </View>
         <IconButton
           icon={Settings}

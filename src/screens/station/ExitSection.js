@@ -1,31 +1,32 @@
-import Accessibility from 'lucide-react-native/icons/accessibility';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { EntranceBadge } from '../../components/EntranceBadge';
-import { IconLabel } from '../../components/IconLabel';
 import { Row, RowText } from '../../components/Row';
 import { RowIcon } from '../../components/RowIcon';
 import { Section } from '../../components/Section';
-import { formatStepFreeStatus } from '../../domain/format';
+import { formatEntranceDetail, formatStepFreeStatus } from '../../domain/format';
 import { usePalette } from '../../hooks/usePalette';
 import { selectNetworkIndex } from '../../store/schedule';
+import { ElevatorWarning, useElevatorWarning } from '../shared/ElevatorWarning';
 import { useOpenMap } from './useOpenMap';
 
-function ExitRow({ entrance, onPress }) {
-  const stepFreeStatus = formatStepFreeStatus(entrance);
+function ExitRow({ station, entrance, onPress }) {
+  const elevatorWarning = useElevatorWarning(station);
   const signLabel = entrance.signLetter ? `Exit ${entrance.signLetter}, ` : '';
+  const sentences = [
+    signLabel + entrance.name,
+    formatStepFreeStatus(entrance),
+    entrance.wheelchair && elevatorWarning,
+    'On map',
+  ];
   return (
-    <Row
-      canWrap
-      aria-label={`${signLabel}${entrance.name}. ${stepFreeStatus}. On map`}
-      onPress={onPress}
-    >
+    <Row canWrap aria-label={sentences.filter(Boolean).join('. ')} onPress={onPress}>
       <EntranceBadge entrance={entrance} />
-      <RowText title={entrance.name} detail={entrance.wheelchair ? null : stepFreeStatus}>
-        {entrance.wheelchair && <IconLabel icon={Accessibility} text={stepFreeStatus} />}
+      <RowText title={entrance.name} detail={formatEntranceDetail(entrance)}>
+        {entrance.wheelchair && <ElevatorWarning station={station} />}
       </RowText>
       <AppText variant="label" color="accent" maxFontSizeMultiplier={1.3}>
         On map
@@ -46,6 +47,7 @@ export function ExitSection({ station }) {
         {entrances.map((entrance) => (
           <ExitRow
             key={entrance.id}
+            station={station}
             entrance={entrance}
             onPress={() => openMap({ type: 'entrance', entranceId: entrance.id })}
           />

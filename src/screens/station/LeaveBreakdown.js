@@ -7,6 +7,9 @@ import { formatDistanceLabel, formatSeconds } from '../../domain/format';
 import { selectSettings } from '../../store/settings';
 import { SavedMinutesEditor } from './SavedMinutesEditor';
 
+// The parts are estimates, and single seconds would claim more precision than they have.
+const ROUNDING_SECONDS = 10;
+
 function getTravelParts(timeToPlatform, units) {
   if (timeToPlatform.source === 'saved') {
     return [{ label: 'Your time to the platform', seconds: timeToPlatform.totalSeconds }];
@@ -24,7 +27,12 @@ export function LeaveBreakdown({ station, timeToPlatform, marginSeconds }) {
   const parts = [
     ...getTravelParts(timeToPlatform, units),
     { label: 'In case the train is early', seconds: marginSeconds },
-  ];
+  ].map((part) => ({
+    ...part,
+    seconds: Math.round(part.seconds / ROUNDING_SECONDS) * ROUNDING_SECONDS,
+  }));
+
+  const totalSeconds = parts.reduce((sum, part) => sum + part.seconds, 0);
 
   return (
     <>
@@ -34,9 +42,15 @@ export function LeaveBreakdown({ station, timeToPlatform, marginSeconds }) {
             <AppText color="secondaryText" style={styles.label}>
               {label}
             </AppText>
-            <AppText variant="label">{formatSeconds(seconds)}</AppText>
+            <AppText>{formatSeconds(seconds)}</AppText>
           </View>
         ))}
+        <View accessible style={styles.part}>
+          <AppText variant="label" style={styles.label}>
+            Leave this long before the train
+          </AppText>
+          <AppText variant="label">{formatSeconds(totalSeconds)}</AppText>
+        </View>
       </View>
       <Divider />
       <SavedMinutesEditor station={station} />

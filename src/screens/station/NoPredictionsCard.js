@@ -15,7 +15,7 @@ export function NoPredictionsCard({ station }) {
     (nowMs) => isClosed && nextDepartureMs && formatDayAndTime(nextDepartureMs, nowMs, clockFormat),
   );
   const message = firstTrainTime
-    ? `The first train is scheduled for ${firstTrainTime}.`
+    ? `Closed for now. The first train is scheduled for ${firstTrainTime}.`
     : 'Metro isn’t reporting trains for this station. Pull down to check again.';
 
   return (

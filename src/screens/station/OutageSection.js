@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Clock from 'lucide-react-native/icons/clock';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
@@ -53,7 +53,7 @@ export function OutageSection({ station }) {
         ))}
         {escalators.length > 0 && (
           <ExpandableRow
-            icon={TrendingUp}
+            icon={MoveUpRight}
             tone="neutral"
             title={`${formatCount(escalators.length, 'escalator')} out of service`}
           >

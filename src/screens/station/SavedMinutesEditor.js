@@ -25,7 +25,7 @@ export function SavedMinutesEditor({ station }) {
 
   return (
     <>
-      <ControlRow title="Your own time">
+      <ControlRow title="Use my own time">
         <Stepper
           name="minutes to the platform"
           unit="min"

@@ -1,4 +1,5 @@
 import Footprints from 'lucide-react-native/icons/footprints';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { ExpandableRow } from '../../components/ExpandableRow';
@@ -7,7 +8,7 @@ import { selectSettings } from '../../store/settings';
 import { SavedMinutesEditor } from './SavedMinutesEditor';
 
 /** Reaches the editor also when no leave time is showing. */
-export function SavedMinutesSection({ station }) {
+export const SavedMinutesSection = memo(function SavedMinutesSection({ station }) {
   const savedMinutes = useSelector(selectSettings).savedMinutesByStationId[station.id];
   const title = savedMinutes
     ? `${savedMinutes} min to the platform`
@@ -21,4 +22,4 @@ export function SavedMinutesSection({ station }) {
       </Card>
     </Section>
   );
-}
+});

@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useSelector } from 'react-redux';
 import { NoticeBar } from '../../components/NoticeBar';
 import { getAlertTitle } from '../../domain/alerts';
-import { formatCount } from '../../domain/format';
 import { useStationAlerts } from '../../hooks/useAlertList';
 import { getAlertTabParams } from '../../navigation/targetRoutes';
 import { selectNetworkIndex } from '../../store/schedule';
@@ -15,13 +14,14 @@ export function StationAlerts({ station }) {
   const [alert, ...otherAlerts] = useStationAlerts(station);
   if (!alert) return null;
 
+  const otherTitles = otherAlerts.map((other) => getAlertTitle(other, networkIndex)).join(', ');
   return (
     <NoticeBar
       tone="warning"
       icon={TriangleAlert}
       title={getAlertTitle(alert, networkIndex)}
       detail={alert.description}
-      footnote={otherAlerts.length > 0 && `+${formatCount(otherAlerts.length, 'more alert')} here`}
+      footnote={otherTitles && `Also: ${otherTitles}`}
       numberOfLines={2}
       onPress={() => navigation.popTo('Tabs', getAlertTabParams(alert.id, station.id))}
     />

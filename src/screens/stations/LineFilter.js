@@ -22,7 +22,7 @@ export function LineFilter({ lines, lineId, onChange }) {
             key={line.id}
             role="radio"
             label={line.name}
-            line={line}
+            lines={[line]}
             isSelected={line.id === lineId}
             onPress={() => onChange(line.id === lineId ? null : line.id)}
           />

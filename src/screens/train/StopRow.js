@@ -35,9 +35,11 @@ export const StopRow = memo(function StopRow({
   const transferLineIds = isSkipped ? [] : station.lineIds.filter((id) => id !== line.id);
   const transferLines = getLines(networkIndex, transferLineIds);
   const time = timeMs && formatClockTime(timeMs, { ...clockFormat, omitsPeriod: true });
+  const skipLabel = hasTrackBelow ? 'Skipped' : 'Not served';
   const labelParts = [
     station.name,
-    isSkipped ? 'skipped' : time,
+    isSkipped ? skipLabel.toLowerCase() : time,
+    isRiderStation && 'your station',
     transferLines.length > 0 && `transfer to ${describeLines(transferLines)}`,
   ];
 
@@ -65,21 +67,31 @@ export const StopRow = memo(function StopRow({
           style={[
             styles.marker,
             isSkipped && styles.skippedMarker,
-            { borderColor: markerColor, backgroundColor: palette.surface },
+            {
+              borderColor: markerColor,
+              backgroundColor: isSkipped ? palette.surface : palette.stopMarker,
+            },
           ]}
         />
       </View>
       <View style={styles.station}>
-        <AppText
-          variant={isRiderStation ? 'rowTitle' : 'row'}
-          color={isSkipped ? 'secondaryText' : 'text'}
-          style={[styles.name, isSkipped && styles.skippedName]}
-        >
-          {station.name}
-        </AppText>
+        <View style={styles.name}>
+          <AppText
+            variant={isRiderStation ? 'rowTitle' : 'row'}
+            color={isSkipped ? 'secondaryText' : 'text'}
+            style={isSkipped && styles.skippedName}
+          >
+            {station.name}
+          </AppText>
+          {isRiderStation && (
+            <AppText variant="secondary" color="accent">
+              Your station
+            </AppText>
+          )}
+        </View>
         {isSkipped && (
           <AppText variant="label" color="warning">
-            Skipped
+            {skipLabel}
           </AppText>
         )}
         {transferLines.length > 0 && <LineDiscs isDecorative lines={transferLines} size={20} />}

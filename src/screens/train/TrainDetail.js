@@ -42,7 +42,7 @@ export function TrainDetail({ train, riderStationId }) {
           tone="warning"
           icon={TriangleAlert}
           title={`This train ends early, at ${destination}`}
-          detail="To go further, change trains there."
+          detail="To go farther, change trains there."
         />
       )}
       <Section title="Stops">
