@@ -128,15 +128,15 @@ test('a long press names the best exit', async ({ page }) => {
 test('a press on a train opens the Train screen', async ({ page }) => {
   await openPreview(page, 'map-trains');
   // North of downtown the stations are far enough apart for a train to be clear of them.
-  await moveMap(page, [-77.03, 38.97], 11.5);
+  await moveMap(page, [-77.03, 38.97], 12.2);
   const coordinates = await evaluateOnMap(page, (map) => {
     const isClearOfStations = ({ x, y }) =>
       y > 150 &&
       y < 700 &&
       map.queryRenderedFeatures(
         [
-          [x - 8, y - 8],
-          [x + 8, y + 8],
+          [x - 14, y - 14],
+          [x + 14, y + 14],
         ],
         { layers: ['station-markers'] },
       ).length === 0;
