@@ -48,4 +48,6 @@ const nodeProject = {
 module.exports = {
   projects: [createPlatformProject('ios'), createPlatformProject('android'), nodeProject],
   testTimeout: 60000,
+  // Each test file leaves a copy of React Native in its worker.
+  workerIdleMemoryLimit: '1GB',
 };
