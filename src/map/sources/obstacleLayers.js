@@ -10,7 +10,13 @@ function createObstacleLayer(id, filter, layout) {
     type: 'symbol',
     maxzoom: CURBSIDE_NAME_ZOOM,
     filter,
-    layout: { 'icon-image': 'sector-1', 'icon-allow-overlap': true, ...layout },
+    layout: {
+      'icon-image': 'sector-1',
+      'icon-allow-overlap': true,
+      // The default padding crowds out labels. The Android bridge accepts only an array here.
+      'icon-padding': [0],
+      ...layout,
+    },
     // MapLibre Native does not place a layer whose opacity is 0.
     paint: { 'icon-opacity': 0.01 },
   };
