@@ -12,8 +12,11 @@ export function useElevatorWarning(station) {
     : null;
 }
 
+export function ElevatorWarningLabel({ text }) {
+  return text && <IconLabel icon={TriangleAlert} text={text} color="warning" variant="label" />;
+}
+
 /** Accompanies step-free advice. */
 export function ElevatorWarning({ station }) {
-  const text = useElevatorWarning(station);
-  return text && <IconLabel icon={TriangleAlert} text={text} color="warning" variant="label" />;
+  return <ElevatorWarningLabel text={useElevatorWarning(station)} />;
 }

@@ -10,23 +10,22 @@ import { Section } from '../../components/Section';
 import { formatEntranceDetail, formatStepFreeStatus } from '../../domain/format';
 import { usePalette } from '../../hooks/usePalette';
 import { selectNetworkIndex } from '../../store/schedule';
-import { ElevatorWarning, useElevatorWarning } from '../shared/ElevatorWarning';
+import { ElevatorWarningLabel, useElevatorWarning } from '../shared/ElevatorWarning';
 import { useOpenMap } from './useOpenMap';
 
-function ExitRow({ station, entrance, onPress }) {
-  const elevatorWarning = useElevatorWarning(station);
+function ExitRow({ entrance, elevatorWarning, onPress }) {
   const signLabel = entrance.signLetter ? `Exit ${entrance.signLetter}, ` : '';
   const sentences = [
     signLabel + entrance.name,
     formatStepFreeStatus(entrance),
-    entrance.wheelchair && elevatorWarning,
+    elevatorWarning,
     'On map',
   ];
   return (
     <Row canWrap aria-label={sentences.filter(Boolean).join('. ')} onPress={onPress}>
       <EntranceBadge entrance={entrance} />
       <RowText title={entrance.name} detail={formatEntranceDetail(entrance)}>
-        {entrance.wheelchair && <ElevatorWarning station={station} />}
+        <ElevatorWarningLabel text={elevatorWarning} />
       </RowText>
       <AppText variant="label" color="accent" maxFontSizeMultiplier={1.3}>
         On map
@@ -38,6 +37,7 @@ function ExitRow({ station, entrance, onPress }) {
 export function ExitSection({ station }) {
   const palette = usePalette();
   const entrances = useSelector(selectNetworkIndex).entrancesByStationId.get(station.id);
+  const elevatorWarning = useElevatorWarning(station);
   const openMap = useOpenMap(station);
   if (entrances.length === 0) return null;
 
@@ -47,8 +47,8 @@ export function ExitSection({ station }) {
         {entrances.map((entrance) => (
           <ExitRow
             key={entrance.id}
-            station={station}
             entrance={entrance}
+            elevatorWarning={entrance.wheelchair ? elevatorWarning : null}
             onPress={() => openMap({ type: 'entrance', entranceId: entrance.id })}
           />
         ))}
