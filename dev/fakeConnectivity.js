@@ -1,18 +1,19 @@
+import { createEmitter } from './createEmitter';
+
 export function createFakeConnectivity() {
-  const listeners = new Set();
+  const emitter = createEmitter();
   let isConnected = true;
 
   return {
     subscribe(listener) {
-      listeners.add(listener);
       listener(isConnected);
-      return () => listeners.delete(listener);
+      return emitter.subscribe(listener);
     },
 
     isConnected: () => isConnected,
     setConnected(value) {
       isConnected = value;
-      listeners.forEach((listener) => listener(isConnected));
+      emitter.emit(isConnected);
     },
   };
 }

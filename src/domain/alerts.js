@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../config/limits';
+import { groupBy, listUnique } from './collections';
 import { classifyFeed, isWithinAge } from './freshness';
 import { getLines } from './networkIndex';
 
@@ -21,14 +22,10 @@ const LIST_STATUSES = {
 };
 const MAX_GENERIC_HEADER_LENGTH = 30;
 
-function removeDuplicates(values) {
-  return [...new Set(values)];
-}
-
 function resolveAlert(alert, networkIndex) {
   const lines = alert.isSystemWide ? networkIndex.lines : getLines(networkIndex, alert.routeIds);
   const stations = alert.stopIds.map((stopId) => networkIndex.stationsByStopId.get(stopId));
-  const stationIds = removeDuplicates(stations.filter(Boolean).map((station) => station.id));
+  const stationIds = listUnique(stations.filter(Boolean).map((station) => station.id));
   const periods = alert.periods.length > 0 ? alert.periods : [OPEN_PERIOD];
   const header = alert.header || DEFAULT_HEADERS[alert.effect];
   return {
@@ -56,13 +53,10 @@ function mergeAlerts(alerts) {
 /** Resolves the result of `decodeAlerts`, and merges alerts with the same text and lines. */
 export function resolveAlerts({ alerts }, networkIndex) {
   const alertsById = new Map(alerts.map((alert) => [alert.id, alert]));
-  const alertsByContent = new Map();
-  for (const decodedAlert of alertsById.values()) {
-    const alert = resolveAlert(decodedAlert, networkIndex);
-    const contentKey = JSON.stringify([alert.header, alert.description, alert.lineIds]);
-    if (!alertsByContent.has(contentKey)) alertsByContent.set(contentKey, []);
-    alertsByContent.get(contentKey).push(alert);
-  }
+  const alertsByContent = groupBy(
+    [...alertsById.values()].map((alert) => resolveAlert(alert, networkIndex)),
+    (alert) => JSON.stringify([alert.header, alert.description, alert.lineIds]),
+  );
   return [...alertsByContent.values()].map(mergeAlerts);
 }
 
@@ -84,7 +78,7 @@ export function partitionAlerts(alerts, nowMs) {
     if (periods.length === 0) continue;
     const { startMs, endMs } = periods[0];
     const listedAtMs = Math.max(startMs ?? 0, nowMs);
-    const stationIds = removeDuplicates(
+    const stationIds = listUnique(
       periods
         .filter((period) => (period.startMs ?? 0) <= listedAtMs)
         .flatMap((period) => period.stationIds),

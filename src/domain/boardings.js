@@ -1,4 +1,5 @@
 import { MAX_PREDICTION_HORIZON_MS, SECOND_MS } from '../config/limits';
+import { compareText } from './collections';
 
 const MAX_OVERDUE_MS = 60 * SECOND_MS;
 
@@ -24,10 +25,6 @@ function findDirectionGroup(directionGroups, { trip, stop }) {
 
 function createUnscheduledGroup({ terminal }) {
   return { id: `unscheduled:${terminal.id}`, label: `Toward ${terminal.name}` };
-}
-
-function compareText(left, right) {
-  return Number(left > right) - Number(left < right);
 }
 
 function compareBoardings(left, right) {

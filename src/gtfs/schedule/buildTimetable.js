@@ -1,4 +1,4 @@
-import { compareText } from './collections';
+import { compareText } from '../../domain/collections';
 
 /** Returns the compact timetable that src/domain/timetable.js reads. */
 export async function buildTimetable({ patterns, calendarsById }, yieldControl) {

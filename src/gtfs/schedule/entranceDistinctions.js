@@ -1,4 +1,4 @@
-import { listUnique } from './collections';
+import { listUnique } from '../../domain/collections';
 
 const DESCRIBED_DIRECTION_PATTERN =
   /\b((?:north|south)?(?:east|west)|north|south) (?:pavilion )?(?:elevator )?entrance/;

@@ -1,5 +1,5 @@
 import { computeDistanceMeters } from '../../domain/distance';
-import { compareText, groupBy } from './collections';
+import { compareText, groupBy } from '../../domain/collections';
 import { nameEntrances } from './entranceNames';
 import { computePlatformSeconds } from './pathways';
 

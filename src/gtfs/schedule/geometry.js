@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-import { getOrCreate, listUnique } from './collections';
+import { getOrCreate, listUnique } from '../../domain/collections';
 import { parseCoordinate, parseNumber, roundCoordinate } from './fields';
 import { listSegments } from './segments';
 import { streamRows } from './table';

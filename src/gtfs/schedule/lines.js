@@ -1,5 +1,5 @@
 import { LINE_DISPLAY_ORDER } from '../../config/names';
-import { compareText } from './collections';
+import { compareText } from '../../domain/collections';
 import { parseNumber } from './fields';
 import { cleanLineName } from './names';
 import { streamRecords } from './table';

@@ -1,4 +1,4 @@
-import { getOrCreate } from './collections';
+import { getOrCreate } from '../../domain/collections';
 import { parseFlag, parseNumber } from './fields';
 import { streamRecords } from './table';
 

@@ -1,4 +1,4 @@
-import { getOrCreate } from './collections';
+import { getOrCreate } from '../../domain/collections';
 import { normalizeTrip } from './normalizeTrip';
 
 const TRIPS_PER_SLICE = 200;

@@ -1,4 +1,4 @@
-import { getOrCreate } from './collections';
+import { getOrCreate } from '../../domain/collections';
 
 /**
  * Returns one segment per pair of adjacent stations, oriented in direction 0, with its lines and

@@ -1,4 +1,4 @@
-import { compareText, getOrCreate, groupBy, listUnique } from './collections';
+import { compareText, getOrCreate, groupBy, listUnique } from '../../domain/collections';
 import { cleanStationName, getShortStationName } from './names';
 
 // Half of Yellow's trains end at Mt Vernon Sq, which makes it regular; yard moves are under 5%.

@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import * as v from 'valibot';
+import { listUnique } from '../../domain/collections';
 import { normalizeFavorites } from '../../domain/favorites';
 import { DEFAULT_SETTINGS, SETTING_SCHEMAS, STATION_MINUTES_SCHEMA } from '../settingsSchema';
 
@@ -74,9 +75,10 @@ export function mergeRiderData(stored, current) {
     settings: {
       ...stored.settings,
       ...Object.fromEntries(changedSettings),
-      subscribedLineIds: [
-        ...new Set([...stored.settings.subscribedLineIds, ...current.settings.subscribedLineIds]),
-      ],
+      subscribedLineIds: listUnique([
+        ...stored.settings.subscribedLineIds,
+        ...current.settings.subscribedLineIds,
+      ]),
       savedMinutesByStationId: {
         ...stored.settings.savedMinutesByStationId,
         ...current.settings.savedMinutesByStationId,
